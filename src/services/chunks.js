@@ -1,0 +1,77 @@
+/**
+ * Splits a long collection into chunks, so that a save serializes only the chunks that changed.
+ * A chunk is `{ records, length }`, plus `text` until it is written and `number` once it has a key.
+ */
+
+/** In UTF-16 code units. One code unit takes at most 3 bytes in UTF-8, so a chunk is under 512 KiB. */
+const MAX_CHUNK_LENGTH = 128 * 1024;
+
+/**
+ * Returns the chunks of `records` in order. A stored chunk is reused when its records appear again,
+ * consecutively and with the same identity. A short chunk next to a change is merged into it, which
+ * prevents one chunk per added record.
+ */
+export function splitIntoChunks(records, storedChunks) {
+  const chunkByFirstRecord = new Map(
+    storedChunks.map(chunk => [chunk.records[0], chunk]),
+  );
+  const chunks = [];
+  let changedRecords = [];
+
+  const packChangedRecords = () => {
+    if (changedRecords.length > 0) {
+      const precedingRecords =
+        chunks.length > 0 && isShort(chunks.at(-1)) ? chunks.pop().records : [];
+      chunks.push(...packRecords(precedingRecords.concat(changedRecords)));
+      changedRecords = [];
+    }
+  };
+
+  let index = 0;
+  while (index < records.length) {
+    const chunk = chunkByFirstRecord.get(records[index]);
+    const isReusable =
+      chunk &&
+      appearsAt(chunk.records, records, index) &&
+      !(changedRecords.length > 0 && isShort(chunk));
+    if (isReusable) {
+      packChangedRecords();
+      chunks.push(chunk);
+      index += chunk.records.length;
+    } else {
+      changedRecords.push(records[index]);
+      index += 1;
+    }
+  }
+  packChangedRecords();
+  return chunks;
+}
+
+function isShort(chunk) {
+  return chunk.length < MAX_CHUNK_LENGTH / 4;
+}
+
+function appearsAt(chunkRecords, records, startIndex) {
+  for (let offset = 0; offset < chunkRecords.length; offset += 1) {
+    if (chunkRecords[offset] !== records[startIndex + offset]) {
+      return false;
+    }
+  }
+  return true;
+}
+
+/** Serializes `records` into chunks of similar size, each within MAX_CHUNK_LENGTH. */
+function packRecords(records) {
+  const text = JSON.stringify(records);
+  if (text.length <= MAX_CHUNK_LENGTH || records.length === 1) {
+    return [{ records, length: text.length, text }];
+  }
+  // Filling chunks to three quarters leaves space for records of uneven length and for later inserts.
+  const chunkCount = Math.ceil(text.length / (MAX_CHUNK_LENGTH * 0.75));
+  const recordsPerChunk = Math.ceil(records.length / chunkCount);
+  const chunks = [];
+  for (let start = 0; start < records.length; start += recordsPerChunk) {
+    chunks.push(...packRecords(records.slice(start, start + recordsPerChunk)));
+  }
+  return chunks;
+}
