@@ -1,0 +1,25 @@
+import { StyleSheet } from 'react-native';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+export function IconButton({
+  icon,
+  label,
+  color = 'onSurface',
+  style,
+  ...touchableProps
+}) {
+  return (
+    <Touchable
+      aria-label={label}
+      style={[styles.button, style]}
+      {...touchableProps}
+    >
+      <Icon name={icon} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center' },
+});

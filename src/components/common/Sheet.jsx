@@ -1,0 +1,110 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CONTENT_COLUMN, RADII, SPACING } from '../../config/layout';
+import { createThemedStyles } from '../../hooks/createThemedStyles';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { IconButton } from './IconButton';
+import { Typography } from './Typography';
+
+/** A bottom sheet that is open while it is mounted. Pass it as the `overlay` of a Screen. */
+export function Sheet({ title, overline, onClose, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  useHardwareBack(onClose);
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={StyleSheet.absoluteFill}
+    >
+      <BottomSheet
+        // An accessible sheet is a single element to VoiceOver, which hides its content.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        enablePanDownToClose
+        topInset={insets.top + SPACING.xxl}
+        backdropComponent={Backdrop}
+        backgroundComponent={Background}
+        handleComponent={Handle}
+        onClose={onClose}
+      >
+        <BottomSheetScrollView
+          contentContainerStyle={[
+            styles.content,
+            { paddingBottom: insets.bottom + SPACING.xl },
+          ]}
+        >
+          <View style={styles.header}>
+            <View style={styles.titles}>
+              {overline && (
+                <Typography variant="overline" color="onSurfaceVariant">
+                  {overline}
+                </Typography>
+              )}
+              <Typography role="heading" variant="subtitle">
+                {title}
+              </Typography>
+            </View>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </View>
+          {children}
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+function Backdrop(props) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel="Dismiss"
+    />
+  );
+}
+
+function Background({ style }) {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+function Handle() {
+  const styles = useStyles();
+  return (
+    <View style={styles.handleArea}>
+      <View style={styles.handle} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  background: {
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+  },
+  handleArea: { alignItems: 'center', padding: SPACING.sm },
+  handle: {
+    width: 40,
+    height: 4,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.outline,
+  },
+  content: { ...CONTENT_COLUMN, gap: SPACING.md },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -SPACING.md,
+  },
+  titles: { flex: 1 },
+}));

@@ -1,0 +1,25 @@
+import { useCallback } from 'react';
+import { useCommit } from './useCommit';
+import { useToast } from './useToast';
+
+/** Returns a function that commits `deleteAction`, then offers `undoAction` in a toast. */
+export function useUndoableDelete() {
+  const commit = useCommit();
+  const { showToast } = useToast();
+
+  return useCallback(
+    async ({ message, deleteAction, undoAction }) => {
+      const offerUndo = () =>
+        showToast({ message, action: { label: 'Undo', onPress: undo } });
+      // The toast holds the only copy of the record, so it returns when the undo is not saved.
+      const undo = async () => (await commit(undoAction)) || offerUndo();
+
+      const isDeleted = await commit(deleteAction);
+      if (isDeleted) {
+        offerUndo();
+      }
+      return isDeleted;
+    },
+    [commit, showToast],
+  );
+}
