@@ -1,0 +1,7 @@
+import { PricesScreen } from '../screens/Settings/PricesScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+
+export const SETTINGS_ROUTES = {
+  Settings: () => SettingsScreen,
+  Prices: () => PricesScreen,
+};

@@ -1,0 +1,10 @@
+import { ToolsTabScreen } from '../../screens/Tools/ToolsTabScreen';
+import { RouteStack } from '../RouteStack';
+
+const TAB_ROUTES = { Tools: () => ToolsTabScreen };
+
+export const TOOLS_FULL_SCREEN_ROUTES = {};
+
+export function ToolsStack() {
+  return <RouteStack routes={TAB_ROUTES} />;
+}
