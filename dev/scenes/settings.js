@@ -1,0 +1,25 @@
+const { fillFields, openTab, press } = require('../browser');
+
+async function openSettings(page) {
+  await openTab(page, 'More');
+  await press(page, 'Settings');
+}
+
+module.exports = [
+  { name: 'settings', open: openSettings },
+  {
+    name: 'settings-reset',
+    async open(page) {
+      await openSettings(page);
+      await press(page, 'Reset all my data');
+    },
+  },
+  {
+    name: 'settings-prices-invalid',
+    async open(page) {
+      await openSettings(page);
+      await press(page, 'Prices and currency');
+      await fillFields(page, { 'Gas price': '3x' });
+    },
+  },
+];

@@ -1,0 +1,20 @@
+import { TEST_NOW } from './clock';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// Jest has no layout, so FlashList gets a 400 by 900 viewport and rows of height 80.
+jest.mock('@shopify/flash-list/src/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual(
+    '@shopify/flash-list/src/recyclerview/utils/measureLayout',
+  ),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 80 }),
+}));
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: TEST_NOW });
+});
