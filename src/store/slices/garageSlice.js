@@ -4,7 +4,7 @@ import {
   chargeSessionEdited,
   chargeSessionsImported,
 } from './chargeSessionsSlice';
-import { serviceRecorded } from './maintenanceSlice';
+import { serviceEntryEdited, serviceRecorded } from './maintenanceSlice';
 import { vehicleCreated, vehicleDeleted } from './vehicleEvents';
 
 /** Vehicles are in order of creation. Exactly one is active when any exists. */
@@ -56,6 +56,9 @@ export const garageSlice = createSlice({
       })
       .addCase(serviceRecorded, (vehicles, { payload }) => {
         raiseOdometer(vehicles, payload.vehicleId, payload.entry.odometer);
+      })
+      .addCase(serviceEntryEdited, (vehicles, { payload }) => {
+        raiseOdometer(vehicles, payload.vehicleId, payload.changes.odometer);
       }),
 });
 

@@ -1,5 +1,9 @@
 import { createSlice, original } from '@reduxjs/toolkit';
-import { insertByDate, removeById } from '../../utils/records';
+import {
+  insertByDate,
+  removeById,
+  updateDatedRecord,
+} from '../../utils/records';
 import { deleteRecord, deleteVehicleRecords } from './logReducers';
 import { vehicleCreated, vehicleDeleted } from './vehicleEvents';
 
@@ -21,6 +25,12 @@ export const maintenanceSlice = createSlice({
     serviceRecorded: addHistoryEntry,
     /** Undoes a deletion. Unlike serviceRecorded, it never raises the odometer. */
     serviceEntryRestored: addHistoryEntry,
+    /** Payload: `{ vehicleId, itemId, entryId, changes }`. */
+    serviceEntryEdited(items, { payload: { itemId, entryId, changes } }) {
+      updateHistory(items, itemId, history =>
+        updateDatedRecord(history, entryId, changes),
+      );
+    },
     serviceEntryDeleted(items, { payload: { itemId, entryId } }) {
       updateHistory(items, itemId, history => removeById(history, entryId));
     },
@@ -53,5 +63,6 @@ export const {
   maintenanceItemDeleted,
   serviceRecorded,
   serviceEntryRestored,
+  serviceEntryEdited,
   serviceEntryDeleted,
 } = maintenanceSlice.actions;
