@@ -52,3 +52,7 @@ export const GALLERY_IMAGES = GALLERY_CAPTIONS.map(entry => ({
   ...entry,
   asset: ASSETS_BY_ID[entry.id],
 }));
+
+export function findGalleryImage(imageId) {
+  return GALLERY_IMAGES.find(image => image.id === imageId);
+}

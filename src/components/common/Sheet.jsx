@@ -2,7 +2,8 @@ import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_COLUMN, RADII, SPACING } from '../../config/layout';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
@@ -14,17 +15,33 @@ import { Typography } from './Typography';
 export function Sheet({ title, overline, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  useHardwareBack(onClose);
+  const sheetRef = useRef(null);
+  const hasOpenedRef = useRef(false);
+
+  function closeSheet() {
+    // BottomSheet ignores close() until it has measured its content.
+    if (hasOpenedRef.current) {
+      sheetRef.current.close();
+    } else {
+      onClose();
+    }
+  }
+
+  useHardwareBack(closeSheet);
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   return (
     <View
       role="dialog"
       aria-modal
       aria-label={title}
-      onAccessibilityEscape={onClose}
+      onAccessibilityEscape={closeSheet}
       style={StyleSheet.absoluteFill}
     >
       <BottomSheet
+        ref={sheetRef}
         // An accessible sheet is a single element to VoiceOver, which hides its content.
         accessible={false}
         accessibilityRole={null}
@@ -34,6 +51,9 @@ export function Sheet({ title, overline, onClose, children }) {
         backdropComponent={Backdrop}
         backgroundComponent={Background}
         handleComponent={Handle}
+        onChange={index => {
+          hasOpenedRef.current = index >= 0;
+        }}
         onClose={onClose}
       >
         <BottomSheetScrollView
@@ -53,7 +73,7 @@ export function Sheet({ title, overline, onClose, children }) {
                 {title}
               </Typography>
             </View>
-            <IconButton icon="close" label="Close" onPress={onClose} />
+            <IconButton icon="close" label="Close" onPress={closeSheet} />
           </View>
           {children}
         </BottomSheetScrollView>
