@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 import { useCommit } from './useCommit';
 import { useToast } from './useToast';
 
@@ -6,6 +6,7 @@ import { useToast } from './useToast';
 export function useUndoableDelete() {
   const commit = useCommit();
   const { showToast } = useToast();
+  const pendingDeletesRef = useRef(new Set());
 
   return useCallback(
     async ({ message, deleteAction, undoAction }) => {
@@ -14,7 +15,14 @@ export function useUndoableDelete() {
       // The toast holds the only copy of the record, so it returns when the undo is not saved.
       const undo = async () => (await commit(undoAction)) || offerUndo();
 
+      // A double tap would offer two undos, and restore the record twice.
+      const actionKey = JSON.stringify(deleteAction);
+      if (pendingDeletesRef.current.has(actionKey)) {
+        return false;
+      }
+      pendingDeletesRef.current.add(actionKey);
       const isDeleted = await commit(deleteAction);
+      pendingDeletesRef.current.delete(actionKey);
       if (isDeleted) {
         offerUndo();
       }
