@@ -22,4 +22,11 @@ module.exports = [
       await fillFields(page, { 'Gas price': '3x' });
     },
   },
+  {
+    name: 'settings-about',
+    async open(page) {
+      await openSettings(page);
+      await press(page, 'About Ohmward');
+    },
+  },
 ];

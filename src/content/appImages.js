@@ -1,5 +1,6 @@
 /** Hero images are 350 x 120 points; the other scenes are 240 x 160. */
 export const APP_IMAGES = {
+  mark: require('../../assets/images/brand/mark.png'),
   heroCharging: require('../../assets/images/app/hero-charging.png'),
   heroCar: require('../../assets/images/app/hero-car.png'),
   emptyGarage: require('../../assets/images/app/empty-garage.png'),

@@ -1,7 +1,9 @@
-import { getMonth } from '../utils/dates';
+import { getMonth, listMonthsUpTo } from '../utils/dates';
 import { getGasCostPerDistance } from './units';
 
-export const EMPTY_CHARGE_TOTALS = {
+const RECENT_MONTH_COUNT = 6;
+
+const EMPTY_CHARGE_TOTALS = {
   sessionCount: 0,
   kwh: 0,
   cost: 0,
@@ -25,6 +27,7 @@ export function groupSessionsByMonth(sessions) {
   while (startIndex < sessions.length) {
     const month = getMonth(sessions[startIndex].date);
     let endIndex = startIndex + 1;
+    // Every date of a month sorts after the month itself, and every earlier date before it.
     while (endIndex < sessions.length && sessions[endIndex].date > month) {
       endIndex += 1;
     }
@@ -69,9 +72,12 @@ export function sumMonths(months) {
   return sum;
 }
 
-export function getMonthTotals(months, month) {
-  return (
-    months.find(candidate => candidate.month === month)?.totals ??
-    EMPTY_CHARGE_TOTALS
-  );
+/** Returns `{ month, totals }` for the six months up to `lastMonth`, oldest first, gaps included. */
+export function listRecentMonths(months, lastMonth) {
+  return listMonthsUpTo(lastMonth, RECENT_MONTH_COUNT).map(month => ({
+    month,
+    totals:
+      months.find(candidate => candidate.month === month)?.totals ??
+      EMPTY_CHARGE_TOTALS,
+  }));
 }

@@ -15,6 +15,7 @@ import { FieldFrame } from './FieldFrame';
  * @param leading A control at the start of the input.
  * @param suggestions `{ label, value }[]`: chips that each enter their value.
  * @param dependentFields Names of the fields to validate again when this one changes.
+ * @param onEdit Called with the text that the user typed or picked, and not for setValue.
  */
 export function TextField({
   name,
@@ -26,6 +27,7 @@ export function TextField({
   leading,
   suggestions = [],
   dependentFields,
+  onEdit,
   ...inputProps
 }) {
   const styles = useStyles();
@@ -34,6 +36,11 @@ export function TextField({
     name,
     rules: { deps: dependentFields },
   });
+
+  function changeText(text) {
+    field.onChange(text);
+    onEdit?.(text);
+  }
 
   const renderInput = nativeProps => (
     <View style={styles.inputRow}>
@@ -70,7 +77,7 @@ export function TextField({
         accessibilityHint={unit}
         value={field.value}
         error={fieldState.invalid}
-        onChangeText={field.onChange}
+        onChangeText={changeText}
         onBlur={field.onBlur}
         returnKeyType={inputProps.multiline ? 'default' : 'done'}
         maxFontSizeMultiplier={0}
@@ -88,7 +95,7 @@ export function TextField({
               key={suggestion.label}
               label={suggestion.label}
               isSelected={suggestion.value === field.value}
-              onPress={() => field.onChange(suggestion.value)}
+              onPress={() => changeText(suggestion.value)}
             />
           ))}
         </ChipRow>

@@ -68,7 +68,7 @@ export function createDateSchema() {
 /** Adds the rule that the value exceeds the sibling field `startFieldName` when both are numbers. */
 export function requireAbove(schema, startFieldName, message) {
   return schema.test('is-above-start', message, (value, { parent }) => {
-    const startValue = parent[startFieldName];
+    const startValue = parent?.[startFieldName];
     return (
       !Number.isFinite(value) ||
       !Number.isFinite(startValue) ||

@@ -27,3 +27,9 @@ export function pickChangedValues(
     ),
   );
 }
+
+/** Returns the value of `text` for the field `name` of `schema`, or null when it is blank or invalid. */
+export function parseInputValue(schema, name, text) {
+  const fieldSchema = schema.fields[name];
+  return fieldSchema.isValidSync(text) ? fieldSchema.cast(text) : null;
+}
