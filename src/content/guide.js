@@ -35,3 +35,8 @@ export function findChapter(chapterId) {
 export function findSection(sectionId) {
   return SECTIONS.find(section => section.id === sectionId);
 }
+
+/** Returns undefined for the last chapter. */
+export function findNextChapter(chapter) {
+  return CHAPTERS.find(({ order }) => order === chapter.order + 1);
+}

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 import { useDispatch } from 'react-redux';
 import { describeStorageProblem } from '../domain/storageMessages';
 import { CollectionLockedError } from '../services/repository';
@@ -8,10 +8,13 @@ import { useToast } from './useToast';
 /**
  * Returns `commit(...actions)`, which saves the actions in one transaction and resolves to whether
  * that succeeded. It shows a toast for a failure and for each unlocked achievement.
+ *
+ * @param isAutosave Shows only the first failure while the calling component is mounted.
  */
-export function useCommit() {
+export function useCommit({ isAutosave = false } = {}) {
   const dispatch = useDispatch();
   const { showToast } = useToast();
+  const hasFailedRef = useRef(false);
 
   return useCallback(
     async (...actions) => {
@@ -22,11 +25,14 @@ export function useCommit() {
         );
         return true;
       } catch (error) {
-        showToast(createFailureToast(error, () => dispatch(loadUserData())));
+        if (!(isAutosave && hasFailedRef.current)) {
+          showToast(createFailureToast(error, () => dispatch(loadUserData())));
+        }
+        hasFailedRef.current = true;
         return false;
       }
     },
-    [dispatch, showToast],
+    [dispatch, isAutosave, showToast],
   );
 }
 

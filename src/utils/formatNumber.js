@@ -47,3 +47,8 @@ export function formatKwh(kwh) {
 export function formatUnitPrice(price, currency) {
   return formatMoney(price, currency, 3).replace(/0$/, '');
 }
+
+/** Formats a fraction as a whole percentage: 0.48 gives "48%". */
+export function formatPercent(fraction) {
+  return `${formatNumber(fraction * 100)}%`;
+}

@@ -4,7 +4,6 @@ import { Typography } from '../common/Typography';
 
 /** `addedSize` is relative to the body, so that headings still fit a line at the largest step. */
 const VARIANTS = {
-  title: { fontFamily: FONTS.extraBold, addedSize: 11, lineHeightRatio: 1.2 },
   heading: { fontFamily: FONTS.extraBold, addedSize: 5, lineHeightRatio: 1.27 },
   subheading: { fontFamily: FONTS.bold, addedSize: 1, lineHeightRatio: 1.35 },
   small: { fontFamily: FONTS.regular, addedSize: -2, lineHeightRatio: 1.4 },

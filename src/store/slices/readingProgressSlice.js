@@ -1,26 +1,22 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { mergeProgress } from '../../domain/reading';
 
 export const readingProgressSlice = createSlice({
   name: 'readingProgress',
   initialState: [],
   reducers: {
-    /** The resume position is replaced. The furthest point and the completed flag never decrease. */
-    readingPositionSaved(progressRecords, { payload: position }) {
-      const progress = progressRecords.find(
-        record => record.chapterId === position.chapterId,
+    readingPositionSaved(progressRecords, { payload: progress }) {
+      const index = progressRecords.findIndex(
+        record => record.chapterId === progress.chapterId,
       );
-      if (!progress) {
-        progressRecords.push(position);
-        return;
+      if (index === -1) {
+        progressRecords.push(progress);
+      } else {
+        progressRecords[index] = mergeProgress(
+          progressRecords[index],
+          progress,
+        );
       }
-      Object.assign(progress, position, {
-        maxSectionIndex: Math.max(
-          progress.maxSectionIndex,
-          position.maxSectionIndex,
-        ),
-        scrollPct: Math.max(progress.scrollPct, position.scrollPct),
-        completed: progress.completed || position.completed,
-      });
     },
   },
 });
