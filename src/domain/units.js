@@ -81,3 +81,8 @@ export function formatConsumption(efficiency, distanceUnit) {
     ? `${formatNumber(100 / efficiency, 1)} kWh/100 km`
     : null;
 }
+
+export function formatTemperature(tempC, temperatureUnit) {
+  const temperature = convertTemperature(tempC, 'C', temperatureUnit);
+  return `${formatNumber(temperature)}°${temperatureUnit}`;
+}

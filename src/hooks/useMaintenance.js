@@ -9,3 +9,16 @@ export function useMaintenanceAssessments(vehicleId) {
     selectMaintenanceAssessments(state, vehicleId, today),
   );
 }
+
+/** Returns undefined for an unknown `itemId`, which includes the frames after the item's deletion. */
+export function useMaintenanceAssessment(vehicleId, itemId) {
+  return useMaintenanceAssessments(vehicleId).find(
+    ({ item }) => item.id === itemId,
+  );
+}
+
+export function useItemsWithoutRecord(vehicleId) {
+  return useMaintenanceAssessments(vehicleId)
+    .filter(({ deadlines }) => deadlines.length === 0)
+    .map(({ item }) => item);
+}

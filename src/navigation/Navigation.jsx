@@ -8,6 +8,7 @@ import { GUIDE_FULL_SCREEN_ROUTES } from './stacks/GuideStack';
 import { MORE_FULL_SCREEN_ROUTES } from './stacks/MoreStack';
 import { TOOLS_FULL_SCREEN_ROUTES } from './stacks/ToolsStack';
 import { TabNavigator } from './TabNavigator';
+import { UPKEEP_ROUTES } from './upkeepRoutes';
 
 /** Full-screen routes cover the tab bar, and any screen can open them. */
 const ROOT_ROUTES = {
@@ -15,6 +16,7 @@ const ROOT_ROUTES = {
   ...GUIDE_FULL_SCREEN_ROUTES,
   ...TOOLS_FULL_SCREEN_ROUTES,
   ...GARAGE_FULL_SCREEN_ROUTES,
+  ...UPKEEP_ROUTES,
   ...MORE_FULL_SCREEN_ROUTES,
   ...SETTINGS_ROUTES,
 };

@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+import { formatDistance } from '../../domain/units';
+import { useSettings } from '../../hooks/useSettings';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { IconTile } from '../common/IconTile';
+import { Typography } from '../common/Typography';
+
+export function OdometerCard({ odometer, onUpdate }) {
+  const { distanceUnit } = useSettings();
+  return (
+    <Card style={styles.card}>
+      <IconTile icon="counter" />
+      <View accessible style={styles.text}>
+        <Typography variant="caption" color="onSurfaceVariant">
+          Odometer
+        </Typography>
+        <Typography variant="heading">
+          {formatDistance(odometer, distanceUnit)}
+        </Typography>
+      </View>
+      <Button
+        variant="tonal"
+        isCompact
+        label="Update"
+        aria-label="Update odometer"
+        onPress={onUpdate}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  text: { flexGrow: 1 },
+});
