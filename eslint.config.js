@@ -94,7 +94,7 @@ module.exports = [
       // The resolver does not read the "exports" field, which is the only entry point of these.
       'import/no-unresolved': [
         'error',
-        { ignore: ['^uuid$', '^@react-native-vector-icons/'] },
+        { ignore: ['^uuid$', '^@react-native-vector-icons/', '^minisearch/'] },
       ],
       'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
       'import/order': [

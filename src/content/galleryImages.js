@@ -53,6 +53,8 @@ export const GALLERY_IMAGES = GALLERY_CAPTIONS.map(entry => ({
   asset: ASSETS_BY_ID[entry.id],
 }));
 
+export const GUIDE_IMAGE_ASPECT_RATIO = 350 / 220;
+
 export function findGalleryImage(imageId) {
   return GALLERY_IMAGES.find(image => image.id === imageId);
 }

@@ -40,3 +40,7 @@ export function findSection(sectionId) {
 export function findNextChapter(chapter) {
   return CHAPTERS.find(({ order }) => order === chapter.order + 1);
 }
+
+export function findSectionByImage(imageId) {
+  return SECTIONS.find(section => section.imageIds.includes(imageId));
+}

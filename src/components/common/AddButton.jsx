@@ -4,12 +4,12 @@ import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { IconButton } from './IconButton';
 
 /** The floating "+" button. The list under it needs `hasAddButton`. */
-export function AddButton({ label, onPress }) {
+export function AddButton({ icon = 'plus', label, onPress }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <IconButton
-      icon="plus"
+      icon={icon}
       label={label}
       color="onAction"
       onPress={onPress}

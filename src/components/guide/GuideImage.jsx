@@ -1,7 +1,10 @@
 import { useState } from 'react';
 import { Image, View } from 'react-native';
 import { RADII, SPACING } from '../../config/layout';
-import { findGalleryImage } from '../../content/galleryImages';
+import {
+  GUIDE_IMAGE_ASPECT_RATIO,
+  findGalleryImage,
+} from '../../content/galleryImages';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { Icon } from '../common/Icon';
 import { Typography } from '../common/Typography';
@@ -41,7 +44,7 @@ export function GuideImage({ imageId, style }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: {
     width: '100%',
-    aspectRatio: 350 / 220,
+    aspectRatio: GUIDE_IMAGE_ASPECT_RATIO,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
