@@ -1,0 +1,29 @@
+export function getBatteryEnergyKwh(usableBatteryKwh, startPct, endPct) {
+  return (usableBatteryKwh * (endPct - startPct)) / 100;
+}
+
+/** `rangeAdded` and `costPerDistance` are null without an `efficiency`. */
+export function calculateChargingCost({
+  usableBatteryKwh,
+  startPct,
+  endPct,
+  elecPrice,
+  chargingEfficiencyPct,
+  efficiency = null,
+}) {
+  const batteryEnergyKwh = getBatteryEnergyKwh(
+    usableBatteryKwh,
+    startPct,
+    endPct,
+  );
+  const wallEnergyKwh = batteryEnergyKwh / (chargingEfficiencyPct / 100);
+  const cost = wallEnergyKwh * elecPrice;
+  const rangeAdded = efficiency === null ? null : batteryEnergyKwh * efficiency;
+  return {
+    batteryEnergyKwh,
+    wallEnergyKwh,
+    cost,
+    rangeAdded,
+    costPerDistance: rangeAdded === null ? null : cost / rangeAdded,
+  };
+}
