@@ -45,7 +45,7 @@ module.exports = [
     demoOptions: { settings: { textSizeStep: 5 } },
     async open(page) {
       await openSection(page, 'Three speeds');
-      await page.getByText('DC fast', { exact: true }).scrollIntoViewIfNeeded();
+      await page.getByText('7–8 kW').scrollIntoViewIfNeeded();
     },
   },
   {

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import { selectChapterSummaries } from '../store/selectors/guideSelectors';
 
-/** Returns `{ chapter, readFraction, isCompleted, updatedAt, bestAttempt }` for each chapter. */
+/** Returns `{ chapter, readFraction, isInProgress, isCompleted, updatedAt, bestAttempt }` for each chapter. */
 export function useChapterSummaries() {
   return useSelector(selectChapterSummaries);
 }

@@ -11,8 +11,18 @@ import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { IconButton } from './IconButton';
 import { Typography } from './Typography';
 
-/** A bottom sheet that is open while it is mounted. Pass it as the `overlay` of a Screen. */
-export function Sheet({ title, overline, onClose, children }) {
+/**
+ * A bottom sheet that is open while it is mounted. Pass it as the `overlay` of a Screen.
+ *
+ * @param hasClearBackdrop Leaves the screen undimmed, for a sheet whose effect shows behind it.
+ */
+export function Sheet({
+  title,
+  overline,
+  hasClearBackdrop = false,
+  onClose,
+  children,
+}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef(null);
@@ -48,7 +58,7 @@ export function Sheet({ title, overline, onClose, children }) {
         accessibilityLabel={null}
         enablePanDownToClose
         topInset={insets.top + SPACING.xxl}
-        backdropComponent={Backdrop}
+        backdropComponent={hasClearBackdrop ? ClearBackdrop : Backdrop}
         backgroundComponent={Background}
         handleComponent={Handle}
         onChange={index => {
@@ -88,9 +98,15 @@ function Backdrop(props) {
       {...props}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
+      // Screen readers use the Close button: their tap on the backdrop can land on the sheet.
+      accessible={false}
       accessibilityLabel="Dismiss"
     />
   );
+}
+
+function ClearBackdrop(props) {
+  return <Backdrop {...props} opacity={0.05} />;
 }
 
 function Background({ style }) {
@@ -112,6 +128,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     backgroundColor: colors.surface,
+    boxShadow: `0 -2px 16px ${colors.raisedShadow}`,
   },
   handleArea: { alignItems: 'center', padding: SPACING.sm },
   handle: {

@@ -10,9 +10,9 @@ import { ProgressBar } from '../common/ProgressBar';
 import { Typography } from '../common/Typography';
 
 export function ChapterCard({ summary, onPress }) {
-  const { chapter, readFraction, isCompleted, bestAttempt } = summary;
+  const { chapter, readFraction, isInProgress, isCompleted, bestAttempt } =
+    summary;
   const minutes = estimateReadingMinutes(chapter);
-  const isStarted = readFraction > 0 && !isCompleted;
   const label = [
     `Chapter ${chapter.order}: ${chapter.title}`,
     `${minutes} minutes`,
@@ -43,7 +43,7 @@ export function ChapterCard({ summary, onPress }) {
             color={isCompleted ? 'successFill' : 'accent'}
             style={styles.bar}
           />
-          {isStarted && (
+          {isInProgress && (
             <Typography variant="badge" color="accent">
               {formatPercent(readFraction)}
             </Typography>

@@ -27,20 +27,19 @@ export function ContinueReadingRow() {
     );
   }
 
-  const { chapter, readFraction } = summary;
-  const isStarted = readFraction > 0;
+  const { chapter, readFraction, isInProgress } = summary;
   return (
     <ListRow
-      icon={isStarted ? chapter.icon : 'book-open-page-variant'}
+      icon={isInProgress ? chapter.icon : 'book-open-page-variant'}
       overline={
-        isStarted
+        isInProgress
           ? `Continue reading · ${formatPercent(readFraction)}`
           : `Start reading · ${estimateReadingMinutes(chapter)} min`
       }
       title={chapter.title}
       onPress={() => navigation.navigate('Reader', { chapterId: chapter.id })}
     >
-      {isStarted && (
+      {isInProgress && (
         <ProgressBar
           fraction={readFraction}
           label="Chapter progress"

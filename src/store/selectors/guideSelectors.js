@@ -2,6 +2,9 @@ import { createSelector } from '@reduxjs/toolkit';
 import { CHAPTERS } from '../../content/guide';
 import { selectQuizAttempts, selectReadingProgress } from './dataSelectors';
 
+/** Less than this would show as 0%. */
+const MIN_STARTED_FRACTION = 0.005;
+
 export function selectChapterProgress(state, chapterId) {
   return selectReadingProgress(state).find(
     record => record.chapterId === chapterId,
@@ -25,6 +28,8 @@ export const selectChapterSummaries = createSelector(
       return {
         chapter,
         readFraction: Math.min(progress?.scrollPct ?? 0, 1),
+        isInProgress:
+          progress?.scrollPct >= MIN_STARTED_FRACTION && !progress.completed,
         isCompleted: progress?.completed ?? false,
         updatedAt: progress?.updatedAt,
         bestAttempt,

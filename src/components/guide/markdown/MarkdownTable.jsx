@@ -16,22 +16,22 @@ export function MarkdownTable({ header, rows }) {
   const { fontSize } = useReaderTextStyle();
   const { width, fontScale } = useWindowDimensions();
 
-  const minWidths = header.map(
-    (_, columnIndex) =>
-      getLongestWordLength([header, ...rows], columnIndex) *
-      fontSize *
-      fontScale *
-      CHARACTER_WIDTH_EM,
+  const characterWidth = fontSize * fontScale * CHARACTER_WIDTH_EM;
+  const columnStyles = header.map((_, columnIndex) =>
+    getColumnStyle(
+      [header, ...rows].map(cells => cells[columnIndex].text),
+      characterWidth,
+    ),
   );
-  const requiredWidth = minWidths.reduce(
-    (sum, minWidth) => sum + minWidth + SPACING.md,
+  const requiredWidth = columnStyles.reduce(
+    (sum, { flexBasis }) => sum + flexBasis + SPACING.md,
     SPACING.md + 2 * SPACING.screen,
   );
 
   return (
     <View style={styles.table}>
       {requiredWidth <= Math.min(width, CONTENT_COLUMN.maxWidth) ? (
-        <ColumnRows header={header} rows={rows} minWidths={minWidths} />
+        <ColumnRows header={header} rows={rows} columnStyles={columnStyles} />
       ) : (
         <StackedRows header={header} rows={rows} />
       )}
@@ -39,12 +39,19 @@ export function MarkdownTable({ header, rows }) {
   );
 }
 
-function getLongestWordLength(rows, columnIndex) {
-  const words = rows.flatMap(cells => cells[columnIndex].text.split(' '));
-  return Math.max(...words.map(word => word.length));
+/** A column fits its longest word, and takes spare width in proportion to its longest cell. */
+function getColumnStyle(texts, characterWidth) {
+  const getMaxLength = strings =>
+    Math.max(...strings.map(({ length }) => length));
+  return {
+    flexBasis:
+      getMaxLength(texts.flatMap(text => text.split(' '))) * characterWidth,
+    flexGrow: getMaxLength(texts),
+    flexShrink: 1,
+  };
 }
 
-function ColumnRows({ header, rows, minWidths }) {
+function ColumnRows({ header, rows, columnStyles }) {
   const styles = useStyles();
   return [header, ...rows].map((cells, rowIndex) => (
     <View
@@ -55,7 +62,7 @@ function ColumnRows({ header, rows, minWidths }) {
         <ReaderText
           key={columnIndex}
           variant={rowIndex === 0 ? 'smallStrong' : 'small'}
-          style={[styles.cell, { flexBasis: minWidths[columnIndex] }]}
+          style={columnStyles[columnIndex]}
         >
           {content}
         </ReaderText>
@@ -96,6 +103,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md },
   header: { backgroundColor: colors.surfaceVariant },
   divided: { borderTopWidth: 1, borderTopColor: colors.outlineVariant },
-  cell: { flexGrow: 1, flexShrink: 1 },
   block: { gap: SPACING.xs, padding: SPACING.md },
 }));

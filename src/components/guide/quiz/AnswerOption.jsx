@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { TONES } from '../../../config/colors';
 import { SPACING } from '../../../config/layout';
@@ -6,6 +6,8 @@ import { FONTS } from '../../../config/typography';
 import { Card } from '../../common/Card';
 import { Icon } from '../../common/Icon';
 import { Typography } from '../../common/Typography';
+
+const MARK_SIZE = 22;
 
 const MARKS = {
   correct: {
@@ -48,7 +50,9 @@ export function AnswerOption({ letter, text, mark, isDisabled, onPress }) {
       <Typography variant="strong" color={foreground} style={styles.text}>
         {text}
       </Typography>
-      {icon && <Icon name={icon} size={22} color={foreground} />}
+      <View style={styles.mark}>
+        {icon && <Icon name={icon} size={MARK_SIZE} color={foreground} />}
+      </View>
     </Card>
   );
 }
@@ -60,5 +64,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md + 2,
     borderWidth: 2,
   },
+  // The space is reserved, so that the text does not wrap again when the mark appears.
+  mark: { width: MARK_SIZE },
   text: { flex: 1, fontFamily: FONTS.semiBold },
 });

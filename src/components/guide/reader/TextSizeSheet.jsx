@@ -4,10 +4,10 @@ import { Typography } from '../../common/Typography';
 
 export function TextSizeSheet({ onClose }) {
   return (
-    <Sheet title="Text size" onClose={onClose}>
+    <Sheet hasClearBackdrop title="Text size" onClose={onClose}>
       <TextSizeControl />
       <Typography variant="caption" color="onSurfaceVariant">
-        From 1, the smallest, to 5, the largest. It applies to every chapter.
+        From 1, the smallest, to 5, the largest.
       </Typography>
     </Sheet>
   );

@@ -73,7 +73,7 @@ function useStepLink({ sectionId, calculatorId, screen }) {
     onPress: () =>
       isTab
         ? navigation.popTo('Tabs', { screen })
-        : navigation.navigate(screen, {}),
+        : navigation.navigate(screen),
   };
 }
 
