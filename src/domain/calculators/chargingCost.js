@@ -1,6 +1,4 @@
-export function getBatteryEnergyKwh(usableBatteryKwh, startPct, endPct) {
-  return (usableBatteryKwh * (endPct - startPct)) / 100;
-}
+import { getBatteryEnergyKwh } from './battery';
 
 /** `rangeAdded` and `costPerDistance` are null without an `efficiency`. */
 export function calculateChargingCost({

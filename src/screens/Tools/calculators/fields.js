@@ -7,13 +7,18 @@
  * - `Input` and `inputProps`, the form component and its other props
  */
 import { NumberField } from '../../../components/forms/NumberField';
-import { CALCULATOR_LIMITS } from '../../../domain/calculators/limits';
+import {
+  CALCULATOR_LIMITS,
+  MAX_YEAR_COUNT,
+} from '../../../domain/calculators/limits';
 import {
   createNumberSchema,
   requireAbove,
 } from '../../../domain/schemas/fields';
 import { formatConsumption, getUnitLabels } from '../../../domain/units';
 import { parseDecimal } from '../../../utils/parseDecimal';
+
+const DEFAULT_PUBLIC_PRICE = 0.5;
 
 /**
  * @param limit An entry of CALCULATOR_LIMITS.
@@ -108,5 +113,96 @@ export function createElecPriceField(settings, overrides) {
     unit: getUnitLabels(settings).elecPrice,
     source: 'settings',
     ...overrides,
+  });
+}
+
+export function createRatedRangeField({ distanceUnit }) {
+  return createNumberField({
+    name: 'ratedRange',
+    label: 'Rated range',
+    limit: CALCULATOR_LIMITS.range,
+    unit: distanceUnit,
+    isOptional: true,
+    source: 'vehicle',
+    emptyHint: 'The official figure for a full battery.',
+  });
+}
+
+export function createDcPowerFields(overrides) {
+  const power = { limit: CALCULATOR_LIMITS.powerKw, unit: 'kW', ...overrides };
+  return {
+    chargerField: createNumberField({
+      ...power,
+      name: 'dcChargerKw',
+      label: 'Charger power',
+      defaultValue: 150,
+      presets: [50, 150, 250, 350],
+    }),
+    carField: createNumberField({
+      ...power,
+      name: 'maxDcKw',
+      label: 'Car’s DC limit',
+      source: 'vehicle',
+      emptyHint: 'Its peak fast-charging power, often 50 to 250 kW.',
+    }),
+  };
+}
+
+export function createPublicPriceField(settings, overrides) {
+  return createElecPriceField(settings, {
+    name: 'publicPrice',
+    label: 'Public price',
+    source: undefined,
+    defaultValue: DEFAULT_PUBLIC_PRICE,
+    hint: 'The network’s app shows its price.',
+    ...overrides,
+  });
+}
+
+export function createGasFields(settings, overrides) {
+  const units = getUnitLabels(settings);
+  return [
+    ['gasPrice', 'Gas price'],
+    ['gasEfficiency', 'Gas car efficiency'],
+  ].map(([name, label]) =>
+    createNumberField({
+      name,
+      label,
+      limit: CALCULATOR_LIMITS[name],
+      unit: units[name],
+      source: 'settings',
+      ...overrides,
+    }),
+  );
+}
+
+/** `defaultByUnit` has a round default value for 'mi' and for 'km'. */
+export function createDistanceField(
+  { distanceUnit },
+  { defaultByUnit, ...field },
+) {
+  return createNumberField({
+    limit: CALCULATOR_LIMITS.distance,
+    unit: distanceUnit,
+    defaultValue: defaultByUnit[distanceUnit],
+    ...field,
+  });
+}
+
+export function createAnnualDistanceField(settings) {
+  return createDistanceField(settings, {
+    name: 'annualDistance',
+    label: 'Distance a year',
+    defaultByUnit: { mi: 12_000, km: 15_000 },
+  });
+}
+
+export function createYearCountField(defaultValue) {
+  return createNumberField({
+    name: 'yearCount',
+    label: 'Years',
+    limit: CALCULATOR_LIMITS.yearCount,
+    unit: `1 to ${MAX_YEAR_COUNT}`,
+    defaultValue,
   });
 }

@@ -1,4 +1,12 @@
+import { batteryDegradation } from './batteryDegradation';
+import { chargeLimit } from './chargeLimit';
 import { chargingCost } from './chargingCost';
+import { chargingTime } from './chargingTime';
+import { evVsGas } from './evVsGas';
+import { level2Payback } from './level2Payback';
+import { realRange } from './realRange';
+import { roadTrip } from './roadTrip';
+import { totalCost } from './totalCost';
 
 /**
  * The module of each calculator in content/calculators.json. An `estimate` is
@@ -14,4 +22,12 @@ import { chargingCost } from './chargingCost';
  */
 export const CALCULATOR_BY_ID = {
   'charging-cost': chargingCost,
+  'charging-time': chargingTime,
+  'charge-limit': chargeLimit,
+  'real-range': realRange,
+  'road-trip': roadTrip,
+  'ev-vs-gas': evVsGas,
+  'total-cost': totalCost,
+  'level-2-payback': level2Payback,
+  'battery-degradation': batteryDegradation,
 };
