@@ -7,7 +7,7 @@ import {
 } from '../../domain/chargeSuggestions';
 import { CHARGE_TYPES, CHARGE_TYPE_OPTIONS } from '../../domain/chargeTypes';
 import { chargeSessionSchema } from '../../domain/schemas/chargeSessionSchema';
-import { parseInputValue } from '../../domain/schemas/formValues';
+import { useParsedField } from '../../hooks/useParsedField';
 import { useSettings } from '../../hooks/useSettings';
 import { useSuggestedInput } from '../../hooks/useSuggestedInput';
 import {
@@ -85,12 +85,8 @@ export function ChargeSessionFields({ vehicle, sessions, isNew }) {
   );
 }
 
-function useParsedValue(name) {
-  return parseInputValue(chargeSessionSchema, name, useWatch({ name }));
-}
-
 function EnergyField({ vehicle, isNew }) {
-  const kwh = useParsedValue('kwh');
+  const kwh = useParsedField(chargeSessionSchema, 'kwh');
   const hint = isImplausibleSessionKwh(vehicle, kwh)
     ? `That is far more than your ${formatKwh(vehicle.usableBatteryKwh)} battery holds. You can still save it.`
     : 'From the charger or its app. Or enter start and end % below.';
@@ -107,7 +103,7 @@ function EnergyField({ vehicle, isNew }) {
 
 function CostField({ sessions, isNew }) {
   const { currency, elecPrice } = useSettings();
-  const kwh = useParsedValue('kwh');
+  const kwh = useParsedField(chargeSessionSchema, 'kwh');
   const [type, location] = useWatch({ name: ['type', 'location'] });
   const { price, source } = suggestPrice(
     sessions,
@@ -144,8 +140,8 @@ function EnergyEstimate({ vehicle }) {
   const kwhText = useWatch({ name: 'kwh' });
   const estimatedKwh = estimateSessionKwh(
     vehicle,
-    useParsedValue('startPct'),
-    useParsedValue('endPct'),
+    useParsedField(chargeSessionSchema, 'startPct'),
+    useParsedField(chargeSessionSchema, 'endPct'),
   );
   if (estimatedKwh === null || kwhText.trim() !== '') {
     return null;

@@ -1,11 +1,8 @@
 import { useWatch } from 'react-hook-form';
 import { parseInputValue } from '../../domain/schemas/formValues';
 import { vehicleSchema } from '../../domain/schemas/vehicleSchema';
-import {
-  formatConsumption,
-  getUnitLabels,
-  isImplausibleEfficiency,
-} from '../../domain/units';
+import { isPlausibleEfficiency } from '../../domain/tripTotals';
+import { formatConsumption, getUnitLabels } from '../../domain/units';
 import { useSettings } from '../../hooks/useSettings';
 import { useSuggestedInput } from '../../hooks/useSuggestedInput';
 import { formatInputNumber } from '../../utils/formatNumber';
@@ -133,7 +130,7 @@ function getEfficiencyHint(efficiency, distanceUnit) {
   if (efficiency === null) {
     return 'Range divided by battery, unless you know better.';
   }
-  if (isImplausibleEfficiency(efficiency, distanceUnit)) {
+  if (!isPlausibleEfficiency(efficiency, distanceUnit)) {
     return `That is unusual for an EV. Check that it is in ${distanceUnit}/kWh.`;
   }
   return (
