@@ -6,9 +6,9 @@ jest.mock(
 );
 
 // Jest has no layout, so FlashList gets a 400 by 900 viewport and rows of height 80.
-jest.mock('@shopify/flash-list/src/recyclerview/utils/measureLayout', () => ({
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual(
-    '@shopify/flash-list/src/recyclerview/utils/measureLayout',
+    '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
   ),
   measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
