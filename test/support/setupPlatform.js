@@ -15,6 +15,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 80 }),
 }));
 
+// The test renderer has no native view tags, and the bottom sheet warns without one.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({
+  findNodeHandle: () => 1,
+}));
+
 beforeEach(() => {
   jest.useFakeTimers({ now: TEST_NOW });
 });
