@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { IconButton } from './IconButton';
 
@@ -9,17 +9,8 @@ import { IconButton } from './IconButton';
  */
 export function SwipeToDelete({ recordId, onDelete, children }) {
   const styles = useStyles();
-  const renderDeleteButton = () => (
-    <View aria-hidden style={styles.action}>
-      <IconButton
-        icon="delete"
-        label="Delete"
-        color="onError"
-        tabIndex={-1}
-        onPress={onDelete}
-        style={styles.button}
-      />
-    </View>
+  const renderDeleteButton = progress => (
+    <DeleteAction progress={progress} onDelete={onDelete} />
   );
 
   return (
@@ -31,6 +22,26 @@ export function SwipeToDelete({ recordId, onDelete, children }) {
     >
       {children}
     </Swipeable>
+  );
+}
+
+function DeleteAction({ progress, onDelete }) {
+  const styles = useStyles();
+  // Behind a closed row, the fill would show along the antialiased corners of its card.
+  const visibilityStyle = useAnimatedStyle(() => ({
+    opacity: progress.value > 0 ? 1 : 0,
+  }));
+  return (
+    <Animated.View aria-hidden style={[styles.action, visibilityStyle]}>
+      <IconButton
+        icon="delete"
+        label="Delete"
+        color="onError"
+        tabIndex={-1}
+        onPress={onDelete}
+        style={styles.button}
+      />
+    </Animated.View>
   );
 }
 
