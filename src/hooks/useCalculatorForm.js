@@ -1,5 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { createFormatters } from '../domain/calculators/formatters';
 import { createFormSchema, createPrefill } from '../domain/calculators/inputs';
@@ -29,6 +29,22 @@ export function useCalculatorForm(createRows) {
     resolver: yupResolver(schema),
     mode: 'onTouched',
   });
+  const { subscribe, getFieldState, trigger } = methods;
+
+  // 'onTouched' skips validation until the first blur, which would leave a dependent error stale.
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ name }) {
+          fields
+            .find(field => field.name === name)
+            ?.dependentFields?.filter(each => getFieldState(each).invalid)
+            .forEach(each => trigger(each));
+        },
+      }),
+    [fields, getFieldState, subscribe, trigger],
+  );
 
   /** Replaces every vehicle field, so that those the catalogue lacks become blank. Other inputs stay. */
   function applyCatalogueCar(car) {

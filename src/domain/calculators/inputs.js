@@ -8,7 +8,11 @@
 import { ValidationError, object } from 'yup';
 import { toInputValues } from '../schemas/formValues';
 
-const VALIDATION_OPTIONS = { abortEarly: false, disableStackTrace: true };
+const VALIDATION_OPTIONS = {
+  strict: true,
+  abortEarly: false,
+  disableStackTrace: true,
+};
 
 export function createFormSchema(fields) {
   return object(
@@ -50,7 +54,8 @@ export function hasStoredValue(prefill, name, input) {
  *   field that is invalid, in form order. `values` is usable only when `problems` is empty.
  */
 export function parseInputs({ fields, schema, prefill }, inputs) {
-  const { castValues, errors } = validateInputs(schema, inputs);
+  const castValues = schema.cast(inputs, { assert: false });
+  const errors = listErrors(schema, castValues);
   const values = {};
   const problems = [];
 
@@ -68,14 +73,14 @@ export function parseInputs({ fields, schema, prefill }, inputs) {
   return { values, problems };
 }
 
-function validateInputs(schema, inputs) {
+function listErrors(schema, castValues) {
   try {
-    const castValues = schema.validateSync(inputs, VALIDATION_OPTIONS);
-    return { castValues, errors: [] };
+    schema.validateSync(castValues, VALIDATION_OPTIONS);
+    return [];
   } catch (error) {
     if (!ValidationError.isError(error)) {
       throw error;
     }
-    return { castValues: error.value, errors: error.inner };
+    return error.inner;
   }
 }

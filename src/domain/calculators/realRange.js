@@ -5,8 +5,8 @@ export const MILD_TEMPERATURE_C = 20;
 export const COLD_TEMPERATURE_C = -10;
 export const HOT_TEMPERATURE_C = 32;
 export const MODERATE_SPEED_MPH = 55;
+export const COLD_FACTOR = 0.65;
 
-const COLD_FACTOR = 0.65;
 const LOSS_PER_MPH = 0.01;
 
 /** `extreme` is 'cold' or 'heat' where range may be lower than the formula gives, and null otherwise. */

@@ -25,7 +25,12 @@ function createRows(settings) {
         defaultValue: DEFAULT_CHARGING_EFFICIENCY * 100,
       }),
     ],
-    [createEfficiencyField(settings, { isOptional: true })],
+    [
+      createEfficiencyField(settings, {
+        label: 'Driving efficiency',
+        isOptional: true,
+      }),
+    ],
   ];
 }
 

@@ -4,6 +4,7 @@
  * - `label`, `hint`, and a `heading` that starts a section
  * - `emptyHint`, which replaces `hint` when nothing prefills the field
  * - `describeInput(input)`, which returns text to show before the hint
+ * - `dependentFields`, the names of the fields whose rules read this one
  * - `Input` and `inputProps`, the form component and its other props
  */
 import { NumberField } from '../../../components/forms/NumberField';
@@ -30,7 +31,6 @@ export function createNumberField({
   unit,
   isOptional = false,
   presets = [],
-  dependentFields,
   refineSchema = schema => schema,
   ...field
 }) {
@@ -41,7 +41,7 @@ export function createNumberField({
     inputProps: {
       unit,
       isOptional,
-      dependentFields,
+      dependentFields: field.dependentFields,
       isInteger: limit.maxFractionDigits === 0,
       isSigned: limit.min < 0,
       suggestions: presets.map(preset => ({

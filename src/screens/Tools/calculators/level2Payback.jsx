@@ -36,11 +36,11 @@ function createRows(settings) {
     [
       createNumberField({
         name: 'monthlyKwh',
-        label: 'Charging a month',
+        label: 'Charging moved home each month',
         limit: CALCULATOR_LIMITS.energyKwh,
         unit: 'kWh',
         defaultValue: 300,
-        hint: `Count what would move home. 300 kWh covers about ${settings.distanceUnit === 'mi' ? '1,000 mi' : '1,600 km'}.`,
+        hint: `300 kWh covers about ${settings.distanceUnit === 'mi' ? '1,000 mi' : '1,600 km'}.`,
       }),
     ],
     [createPublicPriceField(settings)],
@@ -73,8 +73,7 @@ function getHeadline({ result: { monthCount } }) {
 function Highlights({ result, format }) {
   return result.monthCount === null ? (
     <ResultNote tone="warning">
-      Charging at home is no cheaper than in public, so there is no payback. You
-      would be buying convenience.
+      Home is no cheaper than public charging, so there is no payback.
     </ResultNote>
   ) : (
     <FigureRow
@@ -162,7 +161,7 @@ export const level2Payback = {
   Highlights,
   Overview,
   listSteps,
-  caveat: 'Get quotes and check local rules.',
+  caveat: 'Get written quotes.',
   omissions:
     'Price changes, session and parking fees, the time you save, and charging that an ordinary outlet could already cover.',
 };

@@ -4,6 +4,7 @@ import { ChartCard } from '../../../components/charts/ChartCard';
 import { LineChart } from '../../../components/charts/LineChart';
 import { CALCULATOR_LIMITS } from '../../../domain/calculators/limits';
 import {
+  COLD_FACTOR,
   COLD_TEMPERATURE_C,
   HOT_TEMPERATURE_C,
   MILD_TEMPERATURE_C,
@@ -124,6 +125,7 @@ function Overview({ values, result, format }) {
         description={`Range goes from ${describePoint(points[0])} to ${describePoint(points.at(-1))}`}
         series={[{ points, color: 'accent', hasArea: true }]}
         marker={{ ...marker, label: describePoint(marker) }}
+        extraYValues={[0]}
         xTicks={TEMPERATURE_TICKS[values.temperatureUnit].map(value => ({
           value,
           label: format.temperature(value),
@@ -150,7 +152,7 @@ function listSteps({ values, result, format }) {
       formula: `${format.energy(values.usableBatteryKwh)} × ${format.efficiency(values.efficiency)} = ${baseRange}`,
     },
     {
-      label: `Temperature factor, from 1 at ${mild} to 0.65 at ${cold}`,
+      label: `Temperature factor, from 1 at ${mild} to ${COLD_FACTOR} at ${cold}`,
       formula: `${temperatureFactor} at ${format.temperature(values.temperature)}`,
     },
     {

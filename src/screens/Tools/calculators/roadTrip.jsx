@@ -1,4 +1,5 @@
 import { ResultNote } from '../../../components/calculators/ResultCard';
+import { RouteBar } from '../../../components/calculators/RouteBar';
 import { TripTimeline } from '../../../components/calculators/TripTimeline';
 import { FigureRow } from '../../../components/common/FigureRow';
 import { DEFAULT_CHARGING_EFFICIENCY } from '../../../config/defaults';
@@ -52,24 +53,29 @@ function getHeadline({ result: { stopCount } }) {
   };
 }
 
-function Highlights({ result, format }) {
-  if (result.stopCount === 0) {
-    return (
-      <ResultNote tone="positive">
-        You arrive with about {format.percent(result.arrivalPct)}.
-      </ResultNote>
-    );
-  }
+function Highlights({ values, result, format }) {
+  const hasStops = result.stopCount > 0;
   return (
     <>
-      <FigureRow
-        isOnHeader
-        figures={[
-          { value: format.duration(result.hours), label: 'charging' },
-          { value: format.energy(result.energyKwh), label: 'added' },
-          { value: format.money(result.cost), label: 'at the chargers' },
-        ]}
+      <RouteBar
+        stopFractions={result.stops.map(
+          stop => stop.position / values.tripDistance,
+        )}
       />
+      {hasStops ? (
+        <FigureRow
+          isOnHeader
+          figures={[
+            { value: format.duration(result.hours), label: 'charging' },
+            { value: format.energy(result.energyKwh), label: 'added' },
+            { value: format.money(result.cost), label: 'at the chargers' },
+          ]}
+        />
+      ) : (
+        <ResultNote tone="positive">
+          You arrive with about {format.percent(result.arrivalPct)}.
+        </ResultNote>
+      )}
       {result.allowanceHours !== null && (
         <ResultNote tone="warning">
           Fast charging tapers. Allow about{' '}
@@ -133,7 +139,7 @@ export const roadTrip = {
   Highlights,
   Details: TripTimeline,
   listSteps,
-  caveat: 'Check the chargers on your route.',
+  caveat: 'Check your route’s chargers.',
   omissions:
     'Where the chargers really are, detours, lines, weather, hills, session fees, and the cost of the charge you leave with.',
 };
