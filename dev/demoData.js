@@ -1,6 +1,7 @@
 import { CHAPTERS } from '../src/content/guide';
 import ROADMAP_PHASES from '../src/content/roadmap.json';
 import { getGasCostPerKwh } from '../src/domain/chargeTotals';
+import { NO_SERVICE_RECORD } from '../src/domain/maintenanceDefaults';
 import { selectNewlyEarnedAchievements } from '../src/store/selectors/achievementSelectors';
 import { settingsChanged } from '../src/store/slices/settingsSlice';
 import { EMPTY_USER_DATA, reduceUserData } from '../src/store/userDataReducer';
@@ -41,6 +42,8 @@ const SERVICE_STATES = [
 export function createDemoData({
   sessionCount = 132,
   tripCount = 41,
+  maintenanceItemCount = SERVICE_STATES.length,
+  hasServiceHistory = true,
   dayCount = 365,
   isOversized = false,
   settings = {},
@@ -69,8 +72,11 @@ export function createDemoData({
     trips: Array.from({ length: tripCount }, (_, index) =>
       createTrip(context, vehicle, index, tripCount),
     ),
-    maintenanceItems: SERVICE_STATES.map((state, index) =>
-      createMaintenanceItem(context, vehicle, state, index),
+    maintenanceItems: SERVICE_STATES.slice(0, maintenanceItemCount).map(
+      (state, index) => ({
+        ...createMaintenanceItem(context, vehicle, state, index),
+        ...(!hasServiceHistory && NO_SERVICE_RECORD),
+      }),
     ),
   };
   data.achievements = selectNewlyEarnedAchievements({ data }).map(({ id }) => ({

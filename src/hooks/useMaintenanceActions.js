@@ -10,12 +10,14 @@ import {
   serviceRecorded,
 } from '../store/slices/maintenanceSlice';
 import { useCommit } from './useCommit';
+import { useToast } from './useToast';
 import { useUndoableDelete } from './useUndoableDelete';
 
 /** Each action resolves to whether it was saved. */
 export function useMaintenanceActions(vehicleId) {
   const commit = useCommit();
   const deleteWithUndo = useUndoableDelete();
+  const { showToast } = useToast();
 
   function addItem(fields) {
     return commit(
@@ -41,8 +43,11 @@ export function useMaintenanceActions(vehicleId) {
   }
 
   /** Adds one history entry to each of `items`, in one transaction. */
-  function recordService(items, { date, odometer, cost = null, note = null }) {
-    return commit(
+  async function recordService(
+    items,
+    { date, odometer, cost = null, note = null },
+  ) {
+    const isSaved = await commit(
       ...items.map(item =>
         serviceRecorded({
           vehicleId,
@@ -51,6 +56,12 @@ export function useMaintenanceActions(vehicleId) {
         }),
       ),
     );
+    if (isSaved) {
+      const subject =
+        items.length === 1 ? items[0].name : `${items.length} items`;
+      showToast({ message: `${subject} marked done`, icon: 'check-circle' });
+    }
+    return isSaved;
   }
 
   function editServiceEntry(itemId, entryId, changes) {

@@ -37,8 +37,7 @@ export function ItemOverview({ assessment, odometer }) {
             />
           )}
           <Typography variant="caption" color="onSurfaceVariant">
-            {describeInterval(item, distanceUnit)}. Your owner's manual has the
-            final word.
+            {describeInterval(item, distanceUnit)}
           </Typography>
         </View>
       </Card>

@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.sm,
   },
-  interval: { flex: 1 },
+  interval: { flex: 1, paddingVertical: SPACING.md },
 });

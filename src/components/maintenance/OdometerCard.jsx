@@ -25,6 +25,7 @@ export function OdometerCard({ odometer, onUpdate }) {
         label="Update"
         aria-label="Update odometer"
         onPress={onUpdate}
+        style={styles.button}
       />
     </Card>
   );
@@ -32,5 +33,7 @@ export function OdometerCard({ odometer, onUpdate }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  text: { flexGrow: 1 },
+  // The text takes the free width of its line; the button fills a line that it wraps onto.
+  text: { flexGrow: 100 },
+  button: { flexGrow: 1 },
 });

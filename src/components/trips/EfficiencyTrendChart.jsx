@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { formatEfficiency } from '../../domain/units';
 import { useSettings } from '../../hooks/useSettings';
 import { formatDate } from '../../utils/dates';
-import { formatTrimmedNumber } from '../../utils/formatNumber';
+import { formatNumber, formatTrimmedNumber } from '../../utils/formatNumber';
 import { ChartCard } from '../charts/ChartCard';
 import { LineChart } from '../charts/LineChart';
 
@@ -27,6 +27,7 @@ export function EfficiencyTrendChart({
   const [touchedIndex, setTouchedIndex] = useState(Infinity);
   const lastIndex = points.length - 1;
   const markedIndex = Math.min(Math.max(touchedIndex, 0), lastIndex);
+  const markedPoint = points[markedIndex];
   const tickIndexes = new Set([0, Math.floor(lastIndex / 2), lastIndex]);
   const title = `Efficiency by ${period}`;
 
@@ -53,8 +54,8 @@ export function EfficiencyTrendChart({
         ]}
         marker={{
           x: markedIndex,
-          y: points[markedIndex].efficiency,
-          label: describePoint(points[markedIndex]),
+          y: markedPoint.efficiency,
+          label: `${formatPointDate(markedPoint)}: ${formatNumber(markedPoint.efficiency, 1)}`,
         }}
         xTicks={[...tickIndexes].map(index => ({
           value: index,

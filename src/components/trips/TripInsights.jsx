@@ -34,7 +34,7 @@ export function TripInsights({ vehicle, trend, temperatureBands }) {
           variant="tonal"
           isCompact
           icon="garage"
-          label="Use this average in my garage"
+          label="Use this in my garage"
           onPress={() =>
             editVehicle(vehicle, { efficiency: totals.efficiency })
           }

@@ -43,7 +43,7 @@ export function TripSummaryCard({ vehicle, totals }) {
         </Typography>
         <Typography
           variant="label"
-          color={differencePct < 0 ? 'onHeaderWarning' : 'onHeaderPositive'}
+          color={differencePct < 0 ? 'onHeader' : 'onHeaderPositive'}
         >
           {`${describeDifference(differencePct)} the ${formatEfficiency(vehicle.efficiency, distanceUnit, 2)} in your garage`}
         </Typography>

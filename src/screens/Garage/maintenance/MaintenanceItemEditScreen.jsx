@@ -37,7 +37,7 @@ export function MaintenanceItemEditScreen({ route }) {
       <TextField
         name="name"
         label="Name"
-        placeholder="Wheel alignment"
+        placeholder="Such as wheel alignment"
         autoFocus={!item}
       />
       <NumberField
@@ -52,7 +52,7 @@ export function MaintenanceItemEditScreen({ route }) {
         name="intervalDistance"
         label="Distance interval"
         unit={distanceUnit}
-        hint="Set one interval or both. With both, the item is due at whichever comes first."
+        hint="Use the intervals in your owner's manual. With both set, the item is due at whichever comes first."
       />
     </FormScreen>
   );

@@ -1,4 +1,5 @@
 import { Button } from '../../../components/common/Button';
+import { EmptyState } from '../../../components/common/EmptyState';
 import { IconButton } from '../../../components/common/IconButton';
 import { ListHeading } from '../../../components/common/ListHeading';
 import { RowGroupSegment } from '../../../components/common/RowGroup';
@@ -8,6 +9,7 @@ import { ScreenFooter } from '../../../components/layout/ScreenFooter';
 import { VirtualList } from '../../../components/layout/VirtualList';
 import { ItemOverview } from '../../../components/maintenance/ItemOverview';
 import { ServiceEntryRow } from '../../../components/maintenance/ServiceEntryRow';
+import { APP_IMAGES } from '../../../content/appImages';
 import { summarizeHistory } from '../../../domain/maintenanceText';
 import { useMaintenanceAssessment } from '../../../hooks/useMaintenance';
 import { useMaintenanceActions } from '../../../hooks/useMaintenanceActions';
@@ -81,17 +83,22 @@ export function MaintenanceItemScreen({ navigation, route }) {
         data={history}
         keyExtractor={entry => entry.id}
         renderItem={renderEntry}
+        ListEmptyComponent={
+          <EmptyState
+            image={APP_IMAGES.emptyMaintenance}
+            title="No service history"
+            message="Mark this item done with the date of its last service, and the countdown starts from there."
+          />
+        }
         ListHeaderComponent={
           <>
             <ItemOverview assessment={assessment} odometer={vehicle.odometer} />
-            <ListHeading
-              title="Service history"
-              summary={
-                history.length > 0
-                  ? summarizeHistory(history, currency)
-                  : 'Mark this item done with the date of its last service. Each service is then listed here.'
-              }
-            />
+            {history.length > 0 && (
+              <ListHeading
+                title="Service history"
+                summary={summarizeHistory(history, currency)}
+              />
+            )}
           </>
         }
       />

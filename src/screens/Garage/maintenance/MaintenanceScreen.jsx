@@ -1,10 +1,10 @@
 import { AddButton } from '../../../components/common/AddButton';
 import { EmptyState } from '../../../components/common/EmptyState';
-import { Notice } from '../../../components/common/Notice';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { MaintenanceItemCard } from '../../../components/maintenance/MaintenanceItemCard';
 import { OdometerCard } from '../../../components/maintenance/OdometerCard';
+import { ScheduleStartCard } from '../../../components/maintenance/ScheduleStartCard';
 import { APP_IMAGES } from '../../../content/appImages';
 import {
   useItemsWithoutRecord,
@@ -47,14 +47,9 @@ export function MaintenanceScreen({ navigation, route }) {
           onUpdate={() => openRoute('OdometerEdit')}
         />
         {itemsWithoutRecord.length > 1 && (
-          <Notice
-            icon="calendar-check"
-            title="Start your schedule"
-            message={`${itemsWithoutRecord.length} items show Due because they have no record yet. Start them all from one date.`}
-            action={{
-              label: 'New or just serviced',
-              onPress: () => openRoute('ScheduleStart'),
-            }}
+          <ScheduleStartCard
+            itemCount={itemsWithoutRecord.length}
+            onStart={() => openRoute('ScheduleStart')}
           />
         )}
         {assessments.map(assessment => (
