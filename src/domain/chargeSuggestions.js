@@ -1,5 +1,6 @@
 /** What the session form fills in or offers. `sessions` are one vehicle's, newest first. */
 import { DEFAULT_CHARGING_EFFICIENCY } from '../config/defaults';
+import { roundTo } from '../utils/formatNumber';
 
 const MAX_RECENT_LOCATION_COUNT = 4;
 
@@ -48,9 +49,23 @@ export function suggestPrice(sessions, { type, location }, defaultPrice) {
     return { price: defaultPrice, source: 'settings' };
   }
   return {
-    price: session.cost / session.kwh,
+    price: getSessionPrice(session),
     source: locationSession ? 'location' : 'type',
   };
+}
+
+/**
+ * Returns the price with the fewest digits that gives the session's rounded cost. The exact
+ * quotient would drift from the real rate as each suggestion builds on the one before.
+ */
+function getSessionPrice({ kwh, cost }) {
+  const exactPrice = cost / kwh;
+  const roundedPrices = [2, 3, 4].map(fractionDigits =>
+    roundTo(exactPrice, fractionDigits),
+  );
+  return (
+    roundedPrices.find(price => roundTo(kwh * price, 2) === cost) ?? exactPrice
+  );
 }
 
 /** Returns the kWh from the wall between two charge levels, or null without a valid pair of them. */

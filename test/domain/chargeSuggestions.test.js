@@ -21,6 +21,13 @@ test.each([
   expect(suggestPrice(SESSIONS, { location, type }, 0.18)).toEqual(expected);
 });
 
+test('the suggested price does not inherit the rounding of the last cost', () => {
+  const sessions = [buildSession({ kwh: 16.9, cost: 2.7 })];
+  expect(
+    suggestPrice(sessions, { location: null, type: 'L2' }, 0.18).price,
+  ).toBe(0.16);
+});
+
 test('recent locations are distinct whatever their case, newest first', () => {
   expect(
     getRecentLocationSessions(SESSIONS).map(session => session.location),

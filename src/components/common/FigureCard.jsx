@@ -2,6 +2,9 @@ import { StyleSheet } from 'react-native';
 import { Card } from './Card';
 import { Typography } from './Typography';
 
+/** A longer value does not fit half of a 320 pt screen in the large size. */
+const MAX_LARGE_VALUE_LENGTH = 9;
+
 /** A small card with one main figure. Place two in a FieldRow. `children` are captions under it. */
 export function FigureCard({ label, value, unit, color, children }) {
   return (
@@ -10,10 +13,8 @@ export function FigureCard({ label, value, unit, color, children }) {
         {label}
       </Typography>
       <Typography
-        variant="subtitle"
+        variant={value.length > MAX_LARGE_VALUE_LENGTH ? 'strong' : 'subtitle'}
         color={color}
-        numberOfLines={1}
-        adjustsFontSizeToFit
       >
         {value}
         {unit && (

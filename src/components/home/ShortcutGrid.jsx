@@ -6,9 +6,6 @@ import { Touchable } from '../common/Touchable';
 import { Typography } from '../common/Typography';
 
 const SHORTCUTS = [
-  { label: 'Guide', icon: 'book-open-page-variant', routeName: 'GuideTab' },
-  { label: 'Tools', icon: 'calculator-variant', routeName: 'ToolsTab' },
-  { label: 'Garage', icon: 'garage-variant', routeName: 'GarageTab' },
   {
     label: 'Warning lights',
     icon: 'car-brake-alert',
@@ -21,6 +18,9 @@ const SHORTCUTS = [
     tone: 'warning',
     routeName: 'RoadHelp',
   },
+  { label: 'Guide', icon: 'book-open-page-variant', routeName: 'GuideTab' },
+  { label: 'Tools', icon: 'calculator-variant', routeName: 'ToolsTab' },
+  { label: 'Garage', icon: 'garage-variant', routeName: 'GarageTab' },
   { label: 'More', icon: 'dots-horizontal', routeName: 'MoreTab' },
 ];
 
