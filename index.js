@@ -5,6 +5,7 @@ import { AppRegistry, Appearance } from 'react-native';
 import { App } from './App';
 import { name as appName } from './app.json';
 import { NativeDatePicker } from './src/services/device/NativeDatePicker';
+import { nativeFiles } from './src/services/device/nativeFiles';
 
 const storage = createAsyncStorage('ohmward');
 
@@ -13,6 +14,7 @@ function PhoneApp() {
     <App
       storage={storage}
       DatePicker={NativeDatePicker}
+      files={nativeFiles}
       setNativeColorScheme={Appearance.setColorScheme}
     />
   );

@@ -9,15 +9,22 @@ function findChromium() {
   const candidates = process.env.PATH.split(path.delimiter).flatMap(directory =>
     EXECUTABLE_NAMES.map(name => path.join(directory, name)),
   );
-  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(candidate => fs.existsSync(candidate));
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    candidates.find(candidate => fs.existsSync(candidate));
   if (!executablePath) {
-    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+    throw new Error(
+      'Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.',
+    );
   }
   return executablePath;
 }
 
 function launchBrowser() {
-  return chromium.launch({ executablePath: findChromium(), args: ['--disable-quic'] });
+  return chromium.launch({
+    executablePath: findChromium(),
+    args: ['--disable-quic'],
+  });
 }
 
 /**
@@ -27,12 +34,25 @@ function launchBrowser() {
  * @returns {{ page, problems }} `problems` collects page errors, console errors and every request
  *   to another origin, which is also blocked.
  */
-async function openPreview(browser, url, { demoOptions, width = 390, height = 844, colorScheme = 'light' } = {}) {
-  const context = await browser.newContext({ viewport: { width, height }, colorScheme, reducedMotion: 'reduce' });
+async function openPreview(
+  browser,
+  url,
+  { demoOptions, width = 390, height = 844, colorScheme = 'light' } = {},
+) {
+  const context = await browser.newContext({
+    viewport: { width, height },
+    colorScheme,
+    reducedMotion: 'reduce',
+  });
   const page = await context.newPage();
   const problems = [];
   page.on('pageerror', error => problems.push(`Page error: ${error.message}`));
-  page.on('console', message => message.type() === 'error' && problems.push(`Console error: ${message.text()}`));
+  page.on(
+    'console',
+    message =>
+      message.type() === 'error' &&
+      problems.push(`Console error: ${message.text()}`),
+  );
   await context.route(
     requestUrl => requestUrl.origin !== new URL(url).origin,
     route => {
@@ -67,4 +87,24 @@ async function fillFields(page, textByLabel) {
   }
 }
 
-module.exports = { launchBrowser, openPreview, press, openTab, fillFields };
+/** Presses the button that opens the file dialog, and picks a file with `name` and `text`. */
+async function chooseFile(page, buttonName, { name, text }) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    press(page, buttonName),
+  ]);
+  await chooser.setFiles({
+    name,
+    mimeType: 'text/plain',
+    buffer: Buffer.from(text),
+  });
+}
+
+module.exports = {
+  launchBrowser,
+  openPreview,
+  press,
+  openTab,
+  fillFields,
+  chooseFile,
+};

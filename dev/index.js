@@ -3,6 +3,7 @@ import { AppRegistry } from 'react-native';
 import { App } from '../App';
 import { name as appName } from '../app.json';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserFiles } from './browserFiles';
 import { createDemoData } from './demoData';
 import { replaceUserData } from './replaceUserData';
 
@@ -19,6 +20,7 @@ function PreviewApp() {
     <App
       storage={storage}
       DatePicker={BrowserDatePicker}
+      files={browserFiles}
       setNativeColorScheme={setPageColorScheme}
     />
   );

@@ -3,6 +3,10 @@ export const MAX_NOTE_LENGTH = 500;
 export const MAX_CURRENCY_LENGTH = 4;
 export const EARLIEST_LOG_DATE = '1990-01-01';
 
+/** The limits of a backup or CSV file, both for reading and for writing. */
+export const MAX_FILE_BYTES = 100_000_000;
+export const MAX_FILE_ROW_COUNT = 200_000;
+
 /**
  * The accepted values of each kind of number. Without `min`, a value must be above 0.
  * `maxFractionDigits` of 2 or less makes "12,000" and "12.000" mean 12000 (see parseDecimal).

@@ -8,6 +8,7 @@ import { GUIDE_FULL_SCREEN_ROUTES } from './stacks/GuideStack';
 import { MORE_FULL_SCREEN_ROUTES } from './stacks/MoreStack';
 import { TOOLS_FULL_SCREEN_ROUTES } from './stacks/ToolsStack';
 import { TabNavigator } from './TabNavigator';
+import { TRANSFER_ROUTES } from './transferRoutes';
 import { UPKEEP_ROUTES } from './upkeepRoutes';
 
 /** Full-screen routes cover the tab bar, and any screen can open them. */
@@ -19,6 +20,7 @@ const ROOT_ROUTES = {
   ...UPKEEP_ROUTES,
   ...MORE_FULL_SCREEN_ROUTES,
   ...SETTINGS_ROUTES,
+  ...TRANSFER_ROUTES,
 };
 
 export function Navigation() {

@@ -2,6 +2,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { App } from '../../App';
+import { createMemoryFiles } from './memoryFiles';
 import { createStorageWith } from './storedData';
 import { TextDatePicker } from './TextDatePicker';
 
@@ -18,6 +19,7 @@ export async function launchApp(data = {}, appProps = {}) {
   launchedProps = {
     storage: await createStorageWith(data),
     DatePicker: TextDatePicker,
+    files: createMemoryFiles(),
     setNativeColorScheme: jest.fn(),
     ...appProps,
   };

@@ -1,0 +1,59 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../config/layout';
+import { formatNumber } from '../../utils/formatNumber';
+import { RowGroup } from '../common/RowGroup';
+import { Typography } from '../common/Typography';
+
+/** Shows the result of compareContents: what the phone holds now, and after the restore. */
+export function ContentsTable({ comparison }) {
+  return (
+    <RowGroup>
+      <View aria-hidden style={styles.row}>
+        <View style={styles.label} />
+        {['Now', 'Backup'].map(title => (
+          <Typography
+            key={title}
+            variant="overline"
+            color="onSurfaceVariant"
+            style={styles.count}
+          >
+            {title}
+          </Typography>
+        ))}
+      </View>
+      {comparison.map(({ label, currentCount, backupCount }) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${currentCount} now, ${backupCount} in the backup`}
+          style={styles.row}
+        >
+          <Typography style={styles.label}>{label}</Typography>
+          <Typography color="onSurfaceVariant" style={styles.count}>
+            {formatNumber(currentCount)}
+          </Typography>
+          <Typography
+            variant="strong"
+            color={backupCount < currentCount ? 'warning' : 'onSurface'}
+            style={styles.count}
+          >
+            {formatNumber(backupCount)}
+          </Typography>
+        </View>
+      ))}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+  },
+  label: { flex: 2 },
+  count: { flex: 1, textAlign: 'right' },
+});

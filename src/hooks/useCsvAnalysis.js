@@ -1,0 +1,80 @@
+import { useEffect, useMemo, useState } from 'react';
+import { analyzeTable } from '../domain/csv/analyzeTable';
+import { runInSlices } from './runInSlices';
+import { useTransferRecords } from './useFileExport';
+import { useSettings } from './useSettings';
+import { useToday } from './useToday';
+
+/**
+ * Analyzes `table` in time slices, and again after each of the user's choices.
+ *
+ * @returns {{ analysis, progress, answerQuestion, chooseColumn }} `analysis` is the last finished
+ *   one, or null. It is out of date unless `progress` is null.
+ */
+export function useCsvAnalysis(table, vehicleId) {
+  const today = useToday();
+  const { currency, distanceUnit } = useSettings();
+  const { chargeSessions } = useTransferRecords(vehicleId);
+  const [choices, setChoices] = useState({ columns: {} });
+  const [result, setResult] = useState({ analysis: null, options: null });
+  const [fraction, setFraction] = useState(0);
+
+  const options = useMemo(
+    () => ({
+      ...choices,
+      today,
+      distanceUnit,
+      logCurrency: currency,
+      loggedSessions: chargeSessions,
+    }),
+    [chargeSessions, choices, currency, distanceUnit, today],
+  );
+
+  useEffect(() => {
+    const controller = new AbortController();
+    const { signal } = controller;
+    runInSlices(analyzeTable(table, options), {
+      signal,
+      onProgress: setFraction,
+    }).then(
+      analysis => {
+        setResult({ analysis, options });
+        setFraction(0);
+      },
+      error => {
+        if (!signal.aborted) {
+          throw error;
+        }
+      },
+    );
+    return () => controller.abort();
+  }, [options, table]);
+
+  /** A column has one role, and answers about the previous column no longer apply. */
+  function chooseColumn(role, index) {
+    setChoices(({ columns, ...answers }) => ({
+      ...answers,
+      ...(role === 'date' && { dateOrder: undefined }),
+      ...(role === 'energy' && { energyUnit: undefined }),
+      columns: {
+        ...Object.fromEntries(
+          Object.entries(columns).filter(
+            ([, chosenIndex]) => chosenIndex === null || chosenIndex !== index,
+          ),
+        ),
+        [role]: index,
+      },
+    }));
+  }
+
+  return {
+    analysis: result.analysis,
+    progress:
+      result.options === options
+        ? null
+        : { label: 'Checking the rows', fraction },
+    answerQuestion: (id, answer) =>
+      setChoices(previous => ({ ...previous, [id]: answer })),
+    chooseColumn,
+  };
+}

@@ -1,0 +1,24 @@
+import { createSelector } from '@reduxjs/toolkit';
+import {
+  selectChargeSessions,
+  selectMaintenanceItems,
+  selectTrips,
+} from './dataSelectors';
+
+/** Returns the collections that a CSV file can hold, with the records of `vehicleId` only. */
+export const selectTransferRecords = createSelector(
+  [
+    selectChargeSessions,
+    selectTrips,
+    selectMaintenanceItems,
+    (state, vehicleId) => vehicleId,
+  ],
+  (chargeSessions, trips, maintenanceItems, vehicleId) => {
+    const isOfVehicle = record => record.vehicleId === vehicleId;
+    return {
+      chargeSessions: chargeSessions.filter(isOfVehicle),
+      trips: trips.filter(isOfVehicle),
+      maintenanceItems: maintenanceItems.filter(isOfVehicle),
+    };
+  },
+);
