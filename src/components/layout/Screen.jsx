@@ -34,6 +34,8 @@ export function Screen({
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <FocusedStatusBar isOnDarkBackground={theme.dark} />
       <View
+        // Otherwise aria-hidden changes view flattening, which reattaches the native scroll view.
+        collapsable={false}
         aria-hidden={Boolean(overlay)}
         style={[styles.body, { paddingTop: insets.top }]}
       >
