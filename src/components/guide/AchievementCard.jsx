@@ -27,6 +27,7 @@ export function AchievementCard({ achievement }) {
   return (
     <Card
       accessible
+      tabIndex={0}
       role="listitem"
       aria-label={`${title}. ${rule}. ${status}`}
       style={[

@@ -29,7 +29,6 @@ export const ReaderSection = memo(function ReaderSectionContent({
 
   return (
     <View
-      testID="reader-section"
       style={styles.section}
       onLayout={({ nativeEvent }) =>
         onHeightChange(sectionIndex, nativeEvent.layout.height)
