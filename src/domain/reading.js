@@ -6,7 +6,7 @@
 /** About 200 words. */
 const CHARACTERS_PER_MINUTE = 1150;
 
-export const START_POSITION = { sectionIndex: 0, sectionFraction: 0 };
+const START_POSITION = { sectionIndex: 0, sectionFraction: 0 };
 
 export function estimateReadingMinutes(chapter) {
   const characterCount = chapter.sections.reduce(

@@ -3,10 +3,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { findChapter } from '../../src/content/guide';
 import { getQuizQuestions } from '../../src/content/quizzes';
-import { openTab, press, waitUntilSettled } from './appDriver';
+import { launchApp, openTab, press, waitUntilSettled } from './appDriver';
 
 /** This chapter has 7 sections. At the default section height, its largest offset is 6,600. */
-export const CHAPTER = findChapter('charging-basics');
+const CHAPTER = findChapter('charging-basics');
 export const QUESTIONS = getQuizQuestions('charging-basics');
 
 const VIEWPORT_HEIGHT = 800;
@@ -31,6 +31,13 @@ export async function openChapter() {
   await openTab('Guide');
   await press(/^Chapter 2: /);
   await layOutReader();
+}
+
+/** Returns the storage. */
+export async function launchReader(data) {
+  const { storage } = await launchApp(data);
+  await openChapter();
+  return storage;
 }
 
 export async function layOutReader(sectionHeight = 1000) {

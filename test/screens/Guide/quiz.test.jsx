@@ -9,14 +9,13 @@ import {
   QUESTIONS,
   answerAllQuestions,
   answerQuestion,
-  openChapter,
+  launchReader,
   pressText,
 } from '../../support/guideDriver';
 import { readStoredData } from '../../support/storedData';
 
 async function launchQuiz() {
-  const { storage } = await launchApp();
-  await openChapter();
+  const storage = await launchReader();
   await pressText('Take quiz');
   return storage;
 }

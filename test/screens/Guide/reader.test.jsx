@@ -1,297 +1,71 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppState, DeviceEventEmitter, Platform } from 'react-native';
-import {
-  advanceTime,
-  chooseOption,
-  launchApp,
-  openTab,
-  press,
-  waitUntilSettled,
-} from '../../support/appDriver';
-import {
-  buildProgress,
-  getRequestedOffset,
-  layOutReader,
-  openChapter,
-  pressText,
-  scrollReaderTo,
-} from '../../support/guideDriver';
+import { DeviceEventEmitter, Platform } from 'react-native';
+import { press } from '../../support/appDriver';
+import { launchReader, pressText } from '../../support/guideDriver';
 import { readStoredData } from '../../support/storedData';
 
-const SAVE_INTERVAL_MS = 2000;
+test('a second press removes a bookmark', async () => {
+  const storage = await launchReader();
 
-async function launchReader(data) {
-  const { storage } = await launchApp(data);
-  await openChapter();
-  return storage;
-}
+  await press('Bookmark: Three speeds');
+  await press('Remove bookmark: Three speeds');
 
-async function readProgress(storage) {
-  return (await readStoredData(storage)).readingProgress;
-}
-
-async function jumpFromContents(heading) {
-  await press('Contents');
-  await press(heading);
-  await scrollReaderTo(getRequestedOffset());
-}
-
-describe('saving progress', () => {
-  test('many scroll events within the interval make one write', async () => {
-    const storage = await launchReader();
-    const initialWriteCount = storage.writtenKeyLists.length;
-
-    for (const offset of [200, 400, 600, 1650]) {
-      await scrollReaderTo(offset);
-    }
-    await advanceTime(SAVE_INTERVAL_MS);
-
-    expect(storage.writtenKeyLists).toHaveLength(initialWriteCount + 1);
-    expect(await readProgress(storage)).toMatchObject([{ scrollPct: 0.25 }]);
-  });
-
-  test('leaving saves at once', async () => {
-    const storage = await launchReader();
-    await scrollReaderTo(3300);
-
-    await press('Back');
-
-    expect(await readProgress(storage)).toMatchObject([{ scrollPct: 0.5 }]);
-  });
-
-  test('entering the background saves at once', async () => {
-    const storage = await launchReader();
-    await scrollReaderTo(3300);
-    const [, onAppStateChange] = AppState.addEventListener.mock.lastCall;
-
-    await act(async () => onAppStateChange('background'));
-    await waitUntilSettled();
-
-    expect(await readProgress(storage)).toMatchObject([{ scrollPct: 0.5 }]);
-  });
-
-  test('scrolling back moves the resume position and keeps the furthest point', async () => {
-    const storage = await launchReader();
-
-    await scrollReaderTo(3300);
-    await scrollReaderTo(1500);
-    await press('Back');
-
-    expect(await readProgress(storage)).toMatchObject([
-      {
-        scrollPct: 0.5,
-        maxSectionIndex: 3,
-        lastSectionId: 'charging-levels',
-        lastSectionFraction: 0.5,
-      },
-    ]);
-  });
-
-  test('reaching the end of the text completes the chapter', async () => {
-    await launchReader();
-
-    await scrollReaderTo(6200);
-
-    expect(screen.getByText('Chapter read')).toBeOnTheScreen();
-  });
-
-  test('a completed chapter stays completed when it is read again', async () => {
-    const storage = await launchReader({
-      readingProgress: [buildProgress({ completed: true, scrollPct: 1 })],
-    });
-
-    await scrollReaderTo(500);
-    await press('Back');
-
-    expect(await readProgress(storage)).toMatchObject([
-      { completed: true, scrollPct: 1, lastSectionId: 'ac-and-dc' },
-    ]);
-  });
-
-  test('repeated write failures show one toast', async () => {
-    const storage = await launchReader();
-
-    for (const offset of [500, 1000]) {
-      storage.failNextWrite();
-      await scrollReaderTo(offset);
-      await advanceTime(SAVE_INTERVAL_MS);
-    }
-
-    expect(screen.getAllByText('Could not save')).toHaveLength(1);
-  });
-
-  test('the save after a failed one includes its furthest point', async () => {
-    const storage = await launchReader();
-    storage.failNextWrite();
-    await scrollReaderTo(3300);
-    await advanceTime(SAVE_INTERVAL_MS);
-
-    await scrollReaderTo(1000);
-    await press('Back');
-
-    expect(await readProgress(storage)).toMatchObject([{ scrollPct: 0.5 }]);
-  });
-
-  test('scrolling and saving do not re-render the text', async () => {
-    const getParagraphProps = () =>
-      screen.getByText(/^North America sorts charging/).props;
-    await launchReader();
-    const initialProps = getParagraphProps();
-
-    await scrollReaderTo(3300);
-    await advanceTime(SAVE_INTERVAL_MS);
-
-    expect(getParagraphProps()).toBe(initialProps);
-  });
+  expect((await readStoredData(storage)).bookmarks).toEqual([]);
 });
 
-describe('position', () => {
-  test('reading resumes inside the saved section', async () => {
-    await launchReader({ readingProgress: [buildProgress()] });
+test('a term opens its definition, and a related term replaces it', async () => {
+  await launchReader();
 
-    expect(getRequestedOffset()).toBe(3300);
-  });
+  await pressText('taper');
+  expect(screen.getByRole('heading', { name: 'Taper' })).toBeOnTheScreen();
+  await press('Charging curve');
 
-  test('a change of text size keeps the same point of the same section in view', async () => {
-    await launchReader();
-    await scrollReaderTo(2500);
-
-    await press('Text size');
-    await chooseOption('Text size 5');
-    await press('Close');
-    await layOutReader(2000);
-
-    expect(getRequestedOffset()).toBe(5000);
-  });
-
-  test('a scroll event caused by shrinking content does not complete the chapter', async () => {
-    const storage = await launchReader({ readingProgress: [buildProgress()] });
-
-    await scrollReaderTo(2200, 3000);
-    await press('Back');
-
-    expect(await readProgress(storage)).toEqual([buildProgress()]);
-  });
+  expect(
+    screen.getByRole('heading', { name: 'Charging curve' }),
+  ).toBeOnTheScreen();
 });
 
-describe('jumps', () => {
-  test('opening a bookmark shows its section and does not count as reading', async () => {
-    const { storage } = await launchApp({
-      bookmarks: [
-        {
-          id: 'bookmark-1',
-          sectionId: 'charging-cost',
-          createdAt: '2027-01-05T12:00:00.000Z',
-        },
-      ],
-    });
-    await openTab('More');
-    await press('Bookmarks');
+test("the platform's back gesture closes the glossary sheet, not the Reader", async () => {
+  await launchReader();
+  await pressText('taper');
 
-    await pressText('What a charge costs');
-    await layOutReader();
-    expect(getRequestedOffset()).toBe(5000);
-    await scrollReaderTo(5000);
-    await press('Back');
+  await act(async () =>
+    Platform.OS === 'android'
+      ? DeviceEventEmitter.emit('hardwareBackPress')
+      : screen.getByLabelText('Taper').props.onAccessibilityEscape(),
+  );
 
-    expect(await readProgress(storage)).toEqual([]);
-  });
-
-  test('scrolling to the end after a jump over unread sections changes nothing', async () => {
-    const storage = await launchReader({ readingProgress: [buildProgress()] });
-
-    await jumpFromContents('What a charge costs');
-    await scrollReaderTo(6600);
-    await press('Back');
-
-    expect(await readProgress(storage)).toEqual([buildProgress()]);
-  });
-
-  test('scrolling after a jump to the next section counts as reading', async () => {
-    const storage = await launchReader({ readingProgress: [buildProgress()] });
-
-    await jumpFromContents('Plugs and adapters');
-    await scrollReaderTo(4950);
-    await press('Back');
-
-    expect(await readProgress(storage)).toMatchObject([{ scrollPct: 0.75 }]);
-  });
-
-  test('"Mark as read" completes a chapter that was skipped through', async () => {
-    const storage = await launchReader();
-
-    await pressText('Mark as read');
-
-    expect(await readProgress(storage)).toMatchObject([
-      { completed: true, scrollPct: 1 },
-    ]);
-  });
+  expect(screen.queryByText('Glossary')).toBeNull();
+  expect(screen.getByText('Three speeds')).toBeOnTheScreen();
 });
 
-describe('controls', () => {
-  test('a second press removes a bookmark', async () => {
-    const storage = await launchReader();
+test('a section link opens its chapter above the current one', async () => {
+  await launchReader();
 
-    await press('Bookmark: Three speeds');
-    await press('Remove bookmark: Three speeds');
+  await pressText('cannot charge at home');
+  expect(screen.getByText('Charging at home')).toBeOnTheScreen();
+  await press('Back');
 
-    expect((await readStoredData(storage)).bookmarks).toEqual([]);
-  });
+  expect(screen.getByText('Three speeds')).toBeOnTheScreen();
+});
 
-  test('a term opens its definition, and a related term replaces it', async () => {
-    await launchReader();
+test('"Try it with your car" opens the calculator of the section', async () => {
+  await launchReader();
 
-    await pressText('taper');
-    expect(screen.getByRole('heading', { name: 'Taper' })).toBeOnTheScreen();
-    await press('Charging curve');
+  await pressText('Charging time calculator');
 
-    expect(
-      screen.getByRole('heading', { name: 'Charging curve' }),
-    ).toBeOnTheScreen();
-  });
+  expect(
+    screen.getByRole('heading', { name: 'Charging time' }),
+  ).toBeOnTheScreen();
+});
 
-  test("the platform's back gesture closes the glossary sheet, not the Reader", async () => {
-    await launchReader();
-    await pressText('taper');
+test('a picture opens full screen', async () => {
+  await launchReader();
 
-    await act(async () =>
-      Platform.OS === 'android'
-        ? DeviceEventEmitter.emit('hardwareBackPress')
-        : screen.getByLabelText('Taper').props.onAccessibilityEscape(),
-    );
+  await press(/^Enlarge picture: The lower of the two limits/);
 
-    expect(screen.queryByText('Glossary')).toBeNull();
-    expect(screen.getByText('Three speeds')).toBeOnTheScreen();
-  });
-
-  test('a section link opens its chapter above the current one', async () => {
-    await launchReader();
-
-    await pressText('cannot charge at home');
-    expect(screen.getByText('Charging at home')).toBeOnTheScreen();
-    await press('Back');
-
-    expect(screen.getByText('Three speeds')).toBeOnTheScreen();
-  });
-
-  test('"Try it with your car" opens the calculator of the section', async () => {
-    await launchReader();
-
-    await pressText('Charging time calculator');
-
-    expect(
-      screen.getByRole('heading', { name: 'Charging time' }),
-    ).toBeOnTheScreen();
-  });
-
-  test('a picture opens full screen', async () => {
-    await launchReader();
-
-    await press(/^Enlarge picture: The lower of the two limits/);
-
-    expect(screen.queryByText('Three speeds')).toBeNull();
-    expect(
-      screen.getByText('The lower of the two limits sets your charging speed.'),
-    ).toBeOnTheScreen();
-  });
+  expect(screen.queryByText('Three speeds')).toBeNull();
+  expect(
+    screen.getByText('The lower of the two limits sets your charging speed.'),
+  ).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { RADII, SPACING } from '../../../config/layout';
-import CALCULATORS from '../../../content/calculators.json';
+import { findCalculator } from '../../../content/calculators';
 import { findGalleryImage } from '../../../content/galleryImages';
 import { createThemedStyles } from '../../../hooks/createThemedStyles';
 import { useBookmarks } from '../../../hooks/useBookmarks';
@@ -100,7 +100,7 @@ function Figure({ imageId }) {
 function CalculatorLink({ calculatorId }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { icon, title } = CALCULATORS.find(({ id }) => id === calculatorId);
+  const { icon, title } = findCalculator(calculatorId);
   return (
     <View style={styles.calculatorLink}>
       <ListRow

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { SPACING } from '../../../config/layout';
-import CALCULATORS from '../../../content/calculators.json';
+import { findCalculator } from '../../../content/calculators';
 import { findSection } from '../../../content/guide';
 import { ROADMAP_SCREENS } from '../../../content/roadmapScreens';
 import { createThemedStyles } from '../../../hooks/createThemedStyles';
@@ -62,7 +62,7 @@ function useStepLink({ sectionId, calculatorId, screen }) {
   if (calculatorId) {
     return {
       icon: 'calculator-variant-outline',
-      label: `${CALCULATORS.find(({ id }) => id === calculatorId).title} calculator`,
+      label: `${findCalculator(calculatorId).title} calculator`,
       onPress: () => navigation.navigate('Calculator', { calculatorId }),
     };
   }
