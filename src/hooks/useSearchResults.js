@@ -1,8 +1,10 @@
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { listTerms } from '../content/search/terms';
 
 /**
- * Returns the results of `query` in `index`, or null while `query` is blank or the index is still
- * building. The build runs one batch per timer, so that touches and typing are handled in between.
+ * Returns the results of `query` in `index`. Returns null while the index is building, and while
+ * `query` has no searchable word yet, such as "why is my". The build runs one batch per timer, so
+ * that touches and typing are handled in between.
  */
 export function useSearchResults(index, query) {
   const [isBuilt, setIsBuilt] = useState(index.isBuilt);
@@ -20,11 +22,13 @@ export function useSearchResults(index, query) {
     return () => clearTimeout(timer);
   }, [index]);
 
-  return useMemo(
-    () =>
-      isBuilt && deferredQuery.trim() !== ''
-        ? index.search(deferredQuery)
-        : null,
-    [deferredQuery, index, isBuilt],
-  );
+  return useMemo(() => {
+    if (!isBuilt) {
+      return null;
+    }
+    const results = index.search(deferredQuery);
+    return results.length > 0 || listTerms(deferredQuery).length > 0
+      ? results
+      : null;
+  }, [deferredQuery, index, isBuilt]);
 }

@@ -11,6 +11,12 @@ import { WARNING_LIGHTS } from '../warningLights';
 /** A chapter's last section repeats the others, which should rank above it. */
 const TAKEAWAYS_BOOST = 0.5;
 
+/** Of two lights that look alike, the more urgent one should be read first. */
+const STOP_LIGHT_BOOST = 1.15;
+
+/** A calculator has no body text, so it matches fewer words of a question than a section does. */
+const CALCULATOR_BOOST = 1.2;
+
 const MARKDOWN_REPLACEMENTS = [
   [/\[([^\]]+)\]\([^)]+\)/g, '$1'],
   [/^\|[ :|-]+\|$|\*\*|^(?:#+|>|-|\d+\.|\|) | \|$/gm, ''],
@@ -67,6 +73,7 @@ export function listWarningLightDocuments() {
       'dashboard symbol',
     ],
     text: `${light.appearance}\n${light.meaning}`,
+    boost: light.severity === 'stop' ? STOP_LIGHT_BOOST : 1,
   }));
 }
 
@@ -93,5 +100,6 @@ export function listCalculatorDocuments() {
     title,
     keywords: [...keywords, `${title} calculator`, summary],
     text: summary,
+    boost: CALCULATOR_BOOST,
   }));
 }

@@ -13,7 +13,7 @@ const MAX_CORRECTED_WORD_COUNT = 3;
 const MIN_PREFIX_LENGTH_AFTER_A_WORD = 2;
 const BIGRAM_WEIGHT = 0.8;
 const PHRASE_WEIGHT = 1.2;
-const COMPLETION_WEIGHT = 0.5;
+const COMPLETION_WEIGHT = 0.7;
 const COMPLETION_WEIGHT_OF_A_WHOLE_WORD = 0.15;
 
 /**
@@ -50,14 +50,8 @@ export function parseQuery(query, vocabulary) {
     )
     .slice(0, MAX_WORD_TERM_COUNT);
 
-  const isLastWordWhole =
-    completions.length > 0 && isIndexed(getTerm(tokens[tokens.length - 1]));
-  const completionWeight = isLastWordWhole
-    ? COMPLETION_WEIGHT_OF_A_WHOLE_WORD
-    : COMPLETION_WEIGHT;
-
   return new Map([
-    ...completions.map(term => [term, completionWeight]),
+    ...weighCompletions(completions, tokens[tokens.length - 1], vocabulary),
     ...listBigrams(wordTerms).map(term => [term, BIGRAM_WEIGHT]),
     [getPhraseTerm(wordTerms), PHRASE_WEIGHT],
     ...rarestTerms.map(term => [term, 1]),
@@ -76,4 +70,18 @@ function listLastWordCompletions(query, tokens, vocabulary) {
   return isAmbiguous && tokens.length > 1
     ? []
     : vocabulary.listCompletions(normalizeToken(lastToken));
+}
+
+/** A rare completion gets less weight, which offsets its high inverse document frequency. */
+function weighCompletions(completions, lastToken, { getFrequency }) {
+  return completions.map(term => {
+    const isWholeWord = getFrequency(getTerm(lastToken)) > 0;
+    const weight = isWholeWord
+      ? COMPLETION_WEIGHT_OF_A_WHOLE_WORD
+      : COMPLETION_WEIGHT;
+    return [
+      term,
+      weight * Math.sqrt(getFrequency(term) / getFrequency(completions[0])),
+    ];
+  });
 }

@@ -15,8 +15,6 @@ export const CONTENT_INDEX = createSearchIndex(() => [
   ...listCalculatorDocuments(),
 ]);
 
-export const GLOSSARY_INDEX = createSearchIndex(listGlossaryDocuments);
-
 export const WARNING_LIGHT_INDEX = createSearchIndex(listWarningLightDocuments);
 
 /**

@@ -14,7 +14,7 @@ const STOP_WORDS = new Set(
   `a about actually after again all also am an and any anything are as at be
   because been before being but by can could did do does doing during each
   even ever for from get gets getting got had happen happens has have having
-  here how i if im in into is it its ive just keeps know like looks many may me
+  here how i if im in into is it its ive just keeps know like looks may me
   mean means might must my need needs of on only or our percent please really
   should so someone some something still such tell than that the their them then there
   these they thing this those to too use used using versus very vs want was we

@@ -56,7 +56,9 @@ function Thumbnail({ imageId, onPress }) {
       <View aria-hidden>
         <GuideImage imageId={imageId} style={styles.image} />
       </View>
-      <Typography variant="label">{section.heading}</Typography>
+      <Typography variant="label" style={styles.title}>
+        {section.heading}
+      </Typography>
       <Typography variant="caption" color="onSurfaceVariant">
         {findChapter(section.chapterId).title}
       </Typography>
@@ -66,5 +68,6 @@ function Thumbnail({ imageId, onPress }) {
 
 const styles = StyleSheet.create({
   row: { paddingBottom: SPACING.lg },
+  title: { paddingRight: SPACING.sm },
   image: { marginBottom: 6, borderRadius: RADII.tile },
 });

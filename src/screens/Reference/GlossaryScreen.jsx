@@ -13,7 +13,7 @@ import { LetterSheet } from '../../components/reference/LetterSheet';
 import { ListToolbar } from '../../components/reference/ListToolbar';
 import { APP_IMAGES } from '../../content/appImages';
 import { GLOSSARY_TERMS } from '../../content/glossary';
-import { GLOSSARY_INDEX } from '../../content/search/searchContent';
+import { GLOSSARY_INDEX } from '../../content/search/glossaryIndex';
 import { useSearchResults } from '../../hooks/useSearchResults';
 
 export function GlossaryScreen({ navigation, route }) {

@@ -15,8 +15,8 @@ export function RoadHelpScreen({ navigation }) {
         <Notice
           tone="error"
           icon="alert-octagon"
-          title="Smoke, fire or someone hurt?"
-          message="Get away from the car and from traffic, then call 911, 999 or 112."
+          title="Smoke, fire or a crash?"
+          message="Get clear of the car and of traffic if you safely can, then call 911, 999 or 112."
           action={{
             label: 'Fire and crash advice',
             onPress: () => openSection('fire-and-crash'),
