@@ -1,4 +1,4 @@
-import { Fragment, useState } from 'react';
+import { Fragment, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Svg, { Line, Text } from 'react-native-svg';
@@ -7,9 +7,10 @@ import { createLinearScale, getAxisTicks } from '../../utils/chartScale';
 
 const HEIGHT = 168;
 const INITIAL_WIDTH = 318;
-const MARGIN = { top: 12, right: 10, bottom: 24 };
+const MARGIN = { top: 12, right: 10, bottom: 24, left: 4 };
 const LABEL_GAP = 8;
 const LABEL_CHARACTER_WIDTH = 7;
+const MIN_DRAG_DISTANCE = 8;
 
 /** SVG text is laid out without measurement, so this estimates its width. */
 export function estimateLabelWidth(label) {
@@ -50,6 +51,7 @@ export function ChartFrame({
 }) {
   const { colors } = useTheme();
   const [width, setWidth] = useState(INITIAL_WIDTH);
+  const touchStartRef = useRef(null);
 
   const yTicks = getAxisTicks(yValues).map(value => ({
     value,
@@ -57,6 +59,7 @@ export function ChartFrame({
   }));
   const plot = {
     left:
+      MARGIN.left +
       Math.max(...yTicks.map(tick => estimateLabelWidth(tick.label))) +
       LABEL_GAP,
     right: width - MARGIN.right,
@@ -76,9 +79,24 @@ export function ChartFrame({
         xDomain,
       )(nativeEvent.locationX),
     );
+  // A vertical drag scrolls the screen, and must not select a value before the ScrollView claims it.
+  function handleDrag(event) {
+    const { pageX, pageY } = event.nativeEvent;
+    const start = touchStartRef.current;
+    const verticalDistance = Math.abs(pageY - start.pageY);
+    if (
+      Math.abs(pageX - start.pageX) >
+      Math.max(verticalDistance, MIN_DRAG_DISTANCE)
+    ) {
+      handleTouch(event);
+    }
+  }
   const responderProps = onTouchX && {
     onStartShouldSetResponder: () => true,
-    onResponderMove: handleTouch,
+    onResponderGrant({ nativeEvent: { pageX, pageY } }) {
+      touchStartRef.current = { pageX, pageY };
+    },
+    onResponderMove: handleDrag,
     onResponderRelease: handleTouch,
   };
 
