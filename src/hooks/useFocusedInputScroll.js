@@ -14,8 +14,11 @@ export function useFocusedInputScroll() {
     TextInput.State.currentlyFocusedInput()?.measureLayout(
       scrollView.getInnerViewRef(),
       (x, y, width, height) => {
-        const requiredOffset =
-          y + height + INPUT_BOTTOM_MARGIN - viewportRef.current.height;
+        // In a very short viewport the margin gives way, so that the input's top stays visible.
+        const requiredOffset = Math.min(
+          y + height + INPUT_BOTTOM_MARGIN - viewportRef.current.height,
+          y,
+        );
         if (requiredOffset > viewportRef.current.offset) {
           scrollView.scrollTo({ y: requiredOffset });
         }
@@ -32,6 +35,12 @@ export function useFocusedInputScroll() {
     return () => subscription.remove();
   }, [revealFocusedInput]);
 
+  function revealIfKeyboardVisible() {
+    if (Keyboard.isVisible()) {
+      revealFocusedInput();
+    }
+  }
+
   return {
     ref: scrollViewRef,
     scrollEventThrottle: 100,
@@ -40,9 +49,8 @@ export function useFocusedInputScroll() {
     },
     onLayout({ nativeEvent }) {
       viewportRef.current.height = nativeEvent.layout.height;
-      if (Keyboard.isVisible()) {
-        revealFocusedInput();
-      }
+      revealIfKeyboardVisible();
     },
+    onContentSizeChange: revealIfKeyboardVisible,
   };
 }
