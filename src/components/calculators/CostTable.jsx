@@ -4,8 +4,8 @@ import { RADII, SPACING } from '../../config/layout';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
 import { Typography } from '../common/Typography';
 
-/** The font scale from which a row's label takes its own line. */
-const STACKED_FONT_SCALE = 1.3;
+/** The window width, at a font scale of 1, below which a row's label takes its own line. */
+const MIN_INLINE_WIDTH = 350;
 
 /**
  * @param columns The column headings.
@@ -15,7 +15,8 @@ const STACKED_FONT_SCALE = 1.3;
 export function CostTable({ columns, rows }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_INLINE_WIDTH;
   const labelStyle = [styles.label, isStacked && styles.stackedLabel];
 
   return (

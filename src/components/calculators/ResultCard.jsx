@@ -32,10 +32,7 @@ export function ResultCard({ headline, hasResult, children }) {
         <Typography variant="caption" color="onHeaderVariant">
           {headline.label}
         </Typography>
-        <Typography
-          variant={hasResult ? 'result' : 'subtitle'}
-          color="onHeader"
-        >
+        <Typography variant={hasResult ? 'result' : 'heading'} color="onHeader">
           {headline.value}
         </Typography>
       </View>

@@ -92,6 +92,7 @@ function Overview({ values, result, format }) {
           hasArea: cars.length === 1,
           isDashed: cost === result.gas,
         }))}
+        extraYValues={result.gas ? [] : [0]}
         yearCount={values.yearCount}
         formatValue={format.wholeMoney}
         formatY={format.axisMoney}
