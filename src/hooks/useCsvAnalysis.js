@@ -1,7 +1,9 @@
 import { useEffect, useMemo, useState } from 'react';
+import { useSelector } from 'react-redux';
 import { analyzeTable } from '../domain/csv/analyzeTable';
+import { selectVehicleSessions } from '../store/selectors/chargeSelectors';
+import { selectStorageProblems } from '../store/selectors/dataSelectors';
 import { runInSlices } from './runInSlices';
-import { useTransferRecords } from './useFileExport';
 import { useSettings } from './useSettings';
 import { useToday } from './useToday';
 
@@ -14,7 +16,7 @@ import { useToday } from './useToday';
 export function useCsvAnalysis(table, vehicleId) {
   const today = useToday();
   const { currency, distanceUnit } = useSettings();
-  const { chargeSessions } = useTransferRecords(vehicleId);
+  const loggedSessions = useSessionsBeforeImport(vehicleId);
   const [choices, setChoices] = useState({ columns: {} });
   const [result, setResult] = useState({ analysis: null, options: null });
   const [fraction, setFraction] = useState(0);
@@ -25,9 +27,9 @@ export function useCsvAnalysis(table, vehicleId) {
       today,
       distanceUnit,
       logCurrency: currency,
-      loggedSessions: chargeSessions,
+      loggedSessions,
     }),
-    [chargeSessions, choices, currency, distanceUnit, today],
+    [choices, currency, distanceUnit, loggedSessions, today],
   );
 
   useEffect(() => {
@@ -77,4 +79,18 @@ export function useCsvAnalysis(table, vehicleId) {
       setChoices(previous => ({ ...previous, [id]: answer })),
     chooseColumn,
   };
+}
+
+/**
+ * Updates only when storage is loaded again, which replaces `problems`. The import's own write would
+ * otherwise turn every row into a duplicate while the screen closes.
+ */
+function useSessionsBeforeImport(vehicleId) {
+  return useSelector(
+    state => ({
+      problems: selectStorageProblems(state),
+      sessions: selectVehicleSessions(state, vehicleId),
+    }),
+    (previous, next) => previous.problems === next.problems,
+  ).sessions;
 }

@@ -1,13 +1,12 @@
 import { useStore } from 'react-redux';
 import { v4 as createUuid } from 'uuid';
-import { MAX_FILE_ROW_COUNT } from '../config/limits';
 import { countLogEntries } from '../domain/backup/backupFormat';
 import { getGasCostPerKwh } from '../domain/chargeTotals';
 import { createSessionRecords } from '../domain/csv/completeSessions';
-import { TransferError } from '../domain/transfer/TransferError';
+import { checkLogCapacity } from '../domain/transfer/fileLimits';
 import { selectUserData } from '../store/selectors/dataSelectors';
 import { chargeSessionsImported } from '../store/slices/chargeSessionsSlice';
-import { formatCount, formatNumber } from '../utils/formatNumber';
+import { formatCount } from '../utils/formatNumber';
 import { useCommit } from './useCommit';
 import { useToast } from './useToast';
 import { useTransferTask } from './useTransferTask';
@@ -23,11 +22,7 @@ export function useSessionImport(vehicle) {
     return runTask(
       async ({ runSteps, showProgress }) => {
         const data = selectUserData(store.getState());
-        if (countLogEntries(data) + sessions.length > MAX_FILE_ROW_COUNT) {
-          throw new TransferError(
-            `Your logs would grow past ${formatNumber(MAX_FILE_ROW_COUNT)} entries, which is the most that a backup can hold.`,
-          );
-        }
+        checkLogCapacity(countLogEntries(data) + sessions.length);
         const vehicleId = vehicle.id;
         const gasCostPerKwh = getGasCostPerKwh(vehicle, data.settings);
         const records = await runSteps(

@@ -22,7 +22,7 @@ export function BackupSection({ onSaveBackup }) {
           Keep a copy of everything
         </Typography>
         <Typography color="onSurfaceVariant" style={styles.centered}>
-          One file holds your garage, logs, progress and settings. Save it
+          One file holds your garage, logs, progress and settings. Store it
           somewhere other than this phone.
         </Typography>
         {lastBackupAt ? (

@@ -31,8 +31,11 @@ export function ImportReview({ title, vehicle, picker }) {
   const scrollProps = useFocusedInputScroll();
   const missingValuesOffsetRef = useRef(0);
 
+  // A short file is analyzed again within one slice, so its preview stays in place.
+  const isRecalculating = progress?.fraction > 0;
   const hasPreview =
     analysis &&
+    !isRecalculating &&
     !analysis.columnProblem &&
     analysis.questions.every(({ answer }) => answer !== undefined);
 

@@ -66,7 +66,6 @@ function PreviewRow({ session: { date, kwh, cost, type, location } }) {
       icon={icon}
       tone={tone}
       title={formatDate(date)}
-      subtitle={[location, label].filter(Boolean).join(' · ') || undefined}
       trailing={
         <View style={styles.amounts}>
           {cost !== null && (
@@ -79,10 +78,14 @@ function PreviewRow({ session: { date, kwh, cost, type, location } }) {
           </Typography>
         </View>
       }
-    />
+    >
+      <Typography variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+        {[label, location].filter(Boolean).join(' · ')}
+      </Typography>
+    </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
-  amounts: { alignItems: 'flex-end', maxWidth: '40%' },
+  amounts: { alignItems: 'flex-end', maxWidth: '50%' },
 });

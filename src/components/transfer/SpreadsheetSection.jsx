@@ -80,7 +80,7 @@ export function SpreadsheetSection({ initialVehicleId, onExport }) {
           icon="file-import"
           tone="success"
           title="Import charging history"
-          subtitle={`Add sessions to ${vehicle.name} from a CSV file`}
+          subtitle={`From a CSV file, into ${vehicle.name}`}
           onPress={() =>
             navigation.navigate('CsvImport', { vehicleId: vehicle.id })
           }

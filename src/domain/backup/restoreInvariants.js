@@ -1,6 +1,7 @@
 /** A backup is a file that anyone can edit, so a restore re-establishes what the reducers maintain. */
 import { sortByDate } from '../../utils/records';
-import { runToCompletion, visitItems, mapItems } from '../transfer/steps';
+import { RECORD_SHAPES } from '../recordShapes';
+import { mapItems, runToCompletion } from '../transfer/steps';
 
 /** The collections that hold at most one record for each value of a field. */
 const UNIQUE_FIELDS = {
@@ -13,14 +14,14 @@ const UNIQUE_FIELDS = {
 /** Steps that return `records` with unique keys, in their stored order and with derived fields set. */
 export function* restoreInvariants(collectionName, records) {
   const uniqueField = UNIQUE_FIELDS[collectionName];
-  if (uniqueField) {
-    return yield* removeRepeats(records, uniqueField);
-  }
-  if (collectionName === 'settings') {
-    return records;
+  const distinctRecords = uniqueField
+    ? removeRepeats(records, uniqueField)
+    : records;
+  if (!('id' in RECORD_SHAPES[collectionName])) {
+    return distinctRecords;
   }
 
-  const uniqueRecords = yield* makeIdsUnique(records);
+  const uniqueRecords = yield* makeIdsUnique(distinctRecords);
   switch (collectionName) {
     case 'vehicles':
       return activateOneVehicle(uniqueRecords);
@@ -34,9 +35,9 @@ export function* restoreInvariants(collectionName, records) {
   }
 }
 
-function* removeRepeats(records, fieldName) {
+function removeRepeats(records, fieldName) {
   const recordByKey = new Map();
-  yield* visitItems(records, record => {
+  records.forEach(record => {
     if (!recordByKey.has(record[fieldName])) {
       recordByKey.set(record[fieldName], record);
     }

@@ -4,7 +4,7 @@
  * - `headers`: patterns of a normalized header, from the most to the least preferred.
  * - `exclude`: a pattern of headers that never have the role.
  * - `isValidCell`: a test that at least one cell must pass, unless the column is blank.
- * - `isTellingCell`: a test of a cell that identifies the role when no header does.
+ * - `isTellingCell`: a test that identifies the role, when no header does, if half of the cells pass.
  */
 import { findCurrency } from './currencies';
 import { parseDateCell, parseSerialDateCell } from './dateCells';
@@ -138,7 +138,6 @@ export const COLUMN_RULES = {
       /network|provider|operator|anbieter|betreiber/,
     ],
     exclude: /\b(id|nr|no|number|type|typ)\b|nummer|serial|latitude|longitude/,
-    isValidCell: cell => !/^[\d.,-]+$/.test(cell),
   },
   startPct: {
     headers: [allOf(STATE_OF_CHARGE, START)],

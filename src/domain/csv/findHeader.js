@@ -38,7 +38,7 @@ function listCandidates(text, delimiter, newline) {
     }))
     .filter(({ cells }) => cells.filter(Boolean).length >= 2)
     .slice(0, SEARCH_ROW_COUNT)
-    .map(row => ({ ...row, hasDate: row.cells.some(parseDateCell) }));
+    .map(row => ({ ...row, hasDate: row.cells.some(isDate) }));
 
   const candidates = rows
     .map(({ rowNumber, cells, hasDate }, index) => {
@@ -76,6 +76,11 @@ function listCandidates(text, delimiter, newline) {
     ];
   }
   return candidates;
+}
+
+/** With the wrong delimiter, a cell can start with a date and go on with other cells. */
+function isDate(cell) {
+  return !/[;\t|]/.test(cell) && parseDateCell(cell) !== null;
 }
 
 function isLabel(cell) {

@@ -66,9 +66,13 @@ function askForCurrency(labels, options) {
       title: isMixed
         ? 'This file mixes currencies'
         : `These costs are in ${currencies[0]}`,
-      message: isMixed
-        ? 'Ohmward never converts money, so choose the costs that belong in your log.'
-        : `Your log is in ${logCurrency}, and Ohmward never converts money. You can change the symbol in Settings.`,
+      message: [
+        logCurrency &&
+          `Your log is in ${logCurrency}, which you can change in Settings.`,
+        'Ohmward never converts money.',
+      ]
+        .filter(Boolean)
+        .join(' '),
       choices: [
         ...currencies.map(value => ({
           value,

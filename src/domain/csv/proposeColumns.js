@@ -86,10 +86,13 @@ function findColumn(columns, rule) {
   const namedColumns = headers.flatMap(pattern =>
     candidates.filter(column => pattern.test(column.normalizedHeader)),
   );
+  const isTelling = ({ samples }) =>
+    isTellingCell &&
+    samples.length > 0 &&
+    samples.filter(isTellingCell).length >= samples.length / 2;
   return (
     namedColumns.find(column => column.samples.some(isValidCell)) ??
-    (isTellingCell &&
-      candidates.find(column => column.samples.some(isTellingCell))) ??
+    candidates.find(isTelling) ??
     namedColumns.find(column => column.samples.length === 0)
   );
 }

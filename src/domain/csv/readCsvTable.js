@@ -7,7 +7,7 @@ import { findHeader } from './findHeader';
 const CHUNK_LENGTH = 32 * 1024;
 const BYTE_ORDER_MARK = '\uFEFF';
 const REPLACEMENT_CHARACTER = '\uFFFD';
-const JSON_START = /^\s*\[?\s*\{/;
+const JSON_START = /^\s*(?:\[\s*)?\{/;
 
 /**
  * Steps that return `{ headers, rows, hasUnreadableCharacters }`. A row is `{ rowNumber, cells }`,

@@ -20,6 +20,15 @@ export function checkRowCount(rowCount) {
   }
 }
 
+/** An import must leave the logs small enough for a backup. */
+export function checkLogCapacity(entryCount) {
+  if (entryCount > MAX_FILE_ROW_COUNT) {
+    throw new TransferError(
+      `Your logs would grow past ${formatNumber(MAX_FILE_ROW_COUNT)} entries, which is the most that a backup can hold.`,
+    );
+  }
+}
+
 /** Collects the text of a file, and throws as soon as it is too large to be read back. */
 export function createTextBuilder() {
   const encoder = new TextEncoder();

@@ -17,7 +17,7 @@ const FACTS = [
     icon: 'eye-outline',
     tone: 'success',
     title: 'Preview before you import',
-    subtitle: 'Sessions that are already in your log are left out.',
+    subtitle: 'Sessions already in your log are left out.',
   },
 ];
 
@@ -28,7 +28,12 @@ export function CsvImportScreen({ route }) {
     return null;
   }
   return picker.file ? (
-    <ImportReview title={TITLE} vehicle={vehicle} picker={picker} />
+    <ImportReview
+      key={picker.file.id}
+      title={TITLE}
+      vehicle={vehicle}
+      picker={picker}
+    />
   ) : (
     <FilePrompt
       title={TITLE}

@@ -16,7 +16,7 @@ const FACTS = [
     icon: 'eye-outline',
     tone: 'success',
     title: 'See what it holds first',
-    subtitle: 'Nothing on this phone changes until you confirm.',
+    subtitle: 'Nothing changes until you confirm.',
   },
 ];
 

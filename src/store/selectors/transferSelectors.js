@@ -1,14 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
-import {
-  selectChargeSessions,
-  selectMaintenanceItems,
-  selectTrips,
-} from './dataSelectors';
+import { selectVehicleSessions } from './chargeSelectors';
+import { selectMaintenanceItems, selectTrips } from './dataSelectors';
 
 /** Returns the collections that a CSV file can hold, with the records of `vehicleId` only. */
 export const selectTransferRecords = createSelector(
   [
-    selectChargeSessions,
+    selectVehicleSessions,
     selectTrips,
     selectMaintenanceItems,
     (state, vehicleId) => vehicleId,
@@ -16,7 +13,7 @@ export const selectTransferRecords = createSelector(
   (chargeSessions, trips, maintenanceItems, vehicleId) => {
     const isOfVehicle = record => record.vehicleId === vehicleId;
     return {
-      chargeSessions: chargeSessions.filter(isOfVehicle),
+      chargeSessions,
       trips: trips.filter(isOfVehicle),
       maintenanceItems: maintenanceItems.filter(isOfVehicle),
     };
