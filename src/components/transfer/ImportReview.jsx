@@ -1,11 +1,13 @@
 import { useRef, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { Keyboard } from 'react-native';
+import { APP_IMAGES } from '../../content/appImages';
 import { useCsvAnalysis } from '../../hooks/useCsvAnalysis';
 import { useFocusedInputScroll } from '../../hooks/useFocusedInputScroll';
 import { useImportForm } from '../../hooks/useImportForm';
 import { formatCount } from '../../utils/formatNumber';
 import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
 import { Notice } from '../common/Notice';
 import { Screen } from '../layout/Screen';
 import { ScrollBody } from '../layout/ScrollBody';
@@ -111,6 +113,13 @@ export function ImportReview({ title, vehicle, picker }) {
               onAnswer={answerQuestion}
             />
           ))}
+          {isRecalculating && (
+            <EmptyState
+              image={APP_IMAGES.emptyCharging}
+              title="Preparing your preview"
+              message="A long history takes a moment. Nothing is saved until you import it."
+            />
+          )}
           {hasPreview && (
             <>
               <ImportSummary
