@@ -28,6 +28,13 @@ function renderPage(isMinified) {
     .replace('BUNDLE_PATH', getBundlePath(isMinified));
 }
 
+async function loadPreviewConfig() {
+  const config = await Metro.loadConfig({
+    config: path.join(__dirname, 'metro.config.js'),
+  });
+  return { ...config, reporter: { update() {} } };
+}
+
 /**
  * Serves the browser preview on the loopback interface, and resolves once its bundle is built.
  *
@@ -36,13 +43,9 @@ function renderPage(isMinified) {
  * @returns {{ url, close }}
  */
 async function startPreviewServer({ port = 0, isMinified = false } = {}) {
-  const config = await Metro.loadConfig({
-    config: path.join(__dirname, 'metro.config.js'),
+  const metro = await Metro.createConnectMiddleware(await loadPreviewConfig(), {
+    watch: !isMinified,
   });
-  const metro = await Metro.createConnectMiddleware(
-    { ...config, reporter: { update() {} } },
-    { watch: !isMinified },
-  );
 
   const server = http.createServer((request, response) => {
     const fontPath = FONT_PATHS.find(
@@ -84,4 +87,4 @@ async function startPreviewServer({ port = 0, isMinified = false } = {}) {
   return { url, close };
 }
 
-module.exports = { startPreviewServer };
+module.exports = { loadPreviewConfig, startPreviewServer };

@@ -21,23 +21,40 @@ const { values: options } = parseArgs({
 /** Returns the problems that the page reported. */
 async function captureScene(browser, url, scene, width) {
   const height = Number(options.height ?? HEIGHT_BY_WIDTH[width]);
-  const { page, problems } = await openScene(browser, url, scene, { width, height });
+  const { page, problems } = await openScene(browser, url, scene, {
+    width,
+    height,
+  });
   for (const colorScheme of ['light', 'dark']) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(THEME_SWITCH_TIME_MS);
-    await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${scene.name}.${width}.${colorScheme}.png`) });
+    await page.screenshot({
+      path: path.join(
+        OUTPUT_DIRECTORY,
+        `${scene.name}.${width}.${colorScheme}.png`,
+      ),
+    });
   }
   await page.context().close();
   return problems;
 }
 
 async function captureScreenshots() {
-  const server = options.url ? null : await startPreviewServer({ isMinified: true });
+  const server = options.url
+    ? null
+    : await startPreviewServer({ isMinified: true });
   const browser = await launchBrowser();
   try {
-    for (const scene of SCENES.filter(({ name }) => new RegExp(options.only).test(name))) {
+    for (const scene of SCENES.filter(({ name }) =>
+      new RegExp(options.only).test(name),
+    )) {
       for (const width of options.widths.split(',').map(Number)) {
-        const problems = await captureScene(browser, options.url ?? server.url, scene, width);
+        const problems = await captureScene(
+          browser,
+          options.url ?? server.url,
+          scene,
+          width,
+        );
         console.log([`${scene.name} at ${width}`, ...problems].join('\n  '));
       }
     }
