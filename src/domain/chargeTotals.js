@@ -16,33 +16,16 @@ export function getGasCostPerKwh(vehicle, settings) {
   return vehicle.efficiency * getGasCostPerDistance(settings);
 }
 
-/**
- * Groups newest-first `sessions` by calendar month, newest first.
- *
- * @returns {{ month, sessions, totals }[]}
- */
-export function groupSessionsByMonth(sessions) {
-  const months = [];
-  let startIndex = 0;
-  while (startIndex < sessions.length) {
-    const month = getMonth(sessions[startIndex].date);
-    let endIndex = startIndex + 1;
-    // Every date of a month sorts after the month itself, and every earlier date before it.
-    while (endIndex < sessions.length && sessions[endIndex].date > month) {
-      endIndex += 1;
-    }
-    const monthSessions = sessions.slice(startIndex, endIndex);
-    months.push({
-      month,
-      sessions: monthSessions,
-      totals: sumSessions(monthSessions),
-    });
-    startIndex = endIndex;
-  }
-  return months;
+/** Returns `{ month, sessions, totals }` for the non-empty `sessions` of one calendar month. */
+export function summarizeMonth(sessions) {
+  return {
+    month: getMonth(sessions[0].date),
+    sessions,
+    totals: sumSessions(sessions),
+  };
 }
 
-export function sumSessions(sessions) {
+function sumSessions(sessions) {
   let kwh = 0;
   let cost = 0;
   let dcCost = 0;

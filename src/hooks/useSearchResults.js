@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { listTerms } from '../content/search/terms';
 
 /**
@@ -8,7 +8,6 @@ import { listTerms } from '../content/search/terms';
  */
 export function useSearchResults(index, query) {
   const [isBuilt, setIsBuilt] = useState(index.isBuilt);
-  const deferredQuery = useDeferredValue(query);
 
   useEffect(() => {
     let timer = setTimeout(function buildBatch() {
@@ -26,9 +25,7 @@ export function useSearchResults(index, query) {
     if (!isBuilt) {
       return null;
     }
-    const results = index.search(deferredQuery);
-    return results.length > 0 || listTerms(deferredQuery).length > 0
-      ? results
-      : null;
-  }, [deferredQuery, index, isBuilt]);
+    const results = index.search(query);
+    return results.length > 0 || listTerms(query).length > 0 ? results : null;
+  }, [index, isBuilt, query]);
 }

@@ -2,6 +2,7 @@
  * Splits a long collection into chunks, so that a save serializes only the chunks that changed.
  * A chunk is `{ records, length }`, plus `text` until it is written and `number` once it has a key.
  */
+import { appearsAt } from '../utils/records';
 
 /** In UTF-16 code units. One code unit takes at most 3 bytes in UTF-8, so a chunk is under 512 KiB. */
 const MAX_CHUNK_LENGTH = 128 * 1024;
@@ -49,15 +50,6 @@ export function splitIntoChunks(records, storedChunks) {
 
 function isShort(chunk) {
   return chunk.length < MAX_CHUNK_LENGTH / 4;
-}
-
-function appearsAt(chunkRecords, records, startIndex) {
-  for (let offset = 0; offset < chunkRecords.length; offset += 1) {
-    if (chunkRecords[offset] !== records[startIndex + offset]) {
-      return false;
-    }
-  }
-  return true;
 }
 
 /** Serializes `records` into chunks of similar size, each within MAX_CHUNK_LENGTH. */

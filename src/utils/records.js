@@ -20,6 +20,16 @@ export function mapChanged(records, transform) {
     : records;
 }
 
+/** Returns whether `records` contains the same objects as `sequence`, in order, from `startIndex` on. */
+export function appearsAt(sequence, records, startIndex) {
+  for (let offset = 0; offset < sequence.length; offset += 1) {
+    if (sequence[offset] !== records[startIndex + offset]) {
+      return false;
+    }
+  }
+  return true;
+}
+
 /** Sorts by date, newest first. Records of the same date keep their order. */
 export function sortByDate(records) {
   return Object.freeze([...records].sort(compareDatesDescending));
@@ -28,7 +38,7 @@ export function sortByDate(records) {
 /** Inserts into newest-first `records`, before other records of the same date. */
 export function insertByDate(records, newRecord) {
   const index = records.findIndex(record => record.date <= newRecord.date);
-  const result = records.slice();
+  const result = [...records];
   result.splice(index === -1 ? records.length : index, 0, newRecord);
   return Object.freeze(result);
 }
@@ -40,7 +50,7 @@ export function updateDatedRecord(records, id, changes) {
     return records;
   }
   const updatedRecord = { ...records[index], ...changes };
-  const result = records.slice();
+  const result = [...records];
   if (updatedRecord.date === records[index].date) {
     result[index] = updatedRecord;
     return Object.freeze(result);

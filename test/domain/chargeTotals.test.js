@@ -1,10 +1,14 @@
 import {
   getGasCostPerKwh,
-  groupSessionsByMonth,
   listRecentMonths,
   sumMonths,
+  summarizeMonth,
 } from '../../src/domain/chargeTotals';
+import { splitByMonth } from '../../src/utils/splitByMonth';
 import { buildSession, buildVehicle } from '../support/records';
+
+const groupSessionsByMonth = sessions =>
+  splitByMonth(sessions).map(summarizeMonth);
 
 test('30 kWh for 6.00 saves 6.00 at 4 mi/kWh, 30 mpg and 3.00/gal', () => {
   const settings = {

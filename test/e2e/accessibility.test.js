@@ -9,16 +9,27 @@ const { openScenePage } = setUpBrowser();
 async function findSeriousViolations(page, colorScheme) {
   await page.emulateMedia({ colorScheme });
   await page.waitForTimeout(THEME_SWITCH_TIME_MS);
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] }).analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${colorScheme} ${id}: ${html}`));
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html }) => `${colorScheme} ${id}: ${html}`),
+    );
 }
 
-test.each(SCENES)('$name has no serious axe violation in either theme', async scene => {
-  const page = await openScenePage(scene);
+test.each(SCENES)(
+  '$name has no serious axe violation in either theme',
+  async scene => {
+    const page = await openScenePage(scene);
 
-  const violations = [...(await findSeriousViolations(page, 'light')), ...(await findSeriousViolations(page, 'dark'))];
+    const violations = [
+      ...(await findSeriousViolations(page, 'light')),
+      ...(await findSeriousViolations(page, 'dark')),
+    ];
 
-  expect(violations).toEqual([]);
-});
+    expect(violations).toEqual([]);
+  },
+);

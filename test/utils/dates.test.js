@@ -1,5 +1,5 @@
 /** @jest-environment ./test/support/timeZoneEnvironment.js */
-import { groupSessionsByMonth } from '../../src/domain/chargeTotals';
+import { summarizeMonth } from '../../src/domain/chargeTotals';
 import { getMaintenanceStatus } from '../../src/domain/maintenanceStatus';
 import {
   addMonthsToDate,
@@ -27,7 +27,7 @@ test('a session saved at 21:30 in Chicago stays in April in Auckland', () => {
 
   global.setTimeZone('Pacific/Auckland');
 
-  const [{ month }] = groupSessionsByMonth([session]);
+  const { month } = summarizeMonth([session]);
   expect([formatDate(session.date), formatDate(month, 'MMMM')]).toEqual([
     'Apr 30, 2026',
     'April',

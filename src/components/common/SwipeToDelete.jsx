@@ -1,3 +1,4 @@
+import { useLayoutEffect, useRef } from 'react';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
@@ -9,13 +10,17 @@ import { IconButton } from './IconButton';
  */
 export function SwipeToDelete({ recordId, onDelete, children }) {
   const styles = useStyles();
-  const renderDeleteButton = progress => (
-    <DeleteAction progress={progress} onDelete={onDelete} />
+  const swipeableRef = useRef(null);
+  const renderDeleteButton = (progress, translation) => (
+    <DeleteAction translation={translation} onDelete={onDelete} />
   );
+
+  // A key would also reset the row, but would rebuild its views and gestures on every recycle.
+  useLayoutEffect(() => swipeableRef.current.reset(), [recordId]);
 
   return (
     <Swipeable
-      key={recordId}
+      ref={swipeableRef}
       overshootRight={false}
       renderRightActions={renderDeleteButton}
       childrenContainerStyle={styles.row}
@@ -25,11 +30,11 @@ export function SwipeToDelete({ recordId, onDelete, children }) {
   );
 }
 
-function DeleteAction({ progress, onDelete }) {
+function DeleteAction({ translation, onDelete }) {
   const styles = useStyles();
   // Behind a closed row, the fill would show along the antialiased corners of its card.
   const visibilityStyle = useAnimatedStyle(() => ({
-    opacity: progress.value > 0 ? 1 : 0,
+    opacity: translation.value < 0 ? 1 : 0,
   }));
   return (
     <Animated.View aria-hidden style={[styles.action, visibilityStyle]}>

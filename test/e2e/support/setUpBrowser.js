@@ -28,8 +28,14 @@ function setUpBrowser() {
   }
 
   return {
-    openApp: options => openPreview(browser, process.env.PREVIEW_URL, options).then(registerPreview),
-    openScenePage: (scene, options) => openScene(browser, process.env.PREVIEW_URL, scene, options).then(registerPreview),
+    openApp: options =>
+      openPreview(browser, process.env.PREVIEW_URL, options).then(
+        registerPreview,
+      ),
+    openScenePage: (scene, options) =>
+      openScene(browser, process.env.PREVIEW_URL, scene, options).then(
+        registerPreview,
+      ),
   };
 }
 
