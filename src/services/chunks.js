@@ -7,6 +7,9 @@ import { appearsAt } from '../utils/records';
 /** In UTF-16 code units. One code unit takes at most 3 bytes in UTF-8, so a chunk is under 512 KiB. */
 const MAX_CHUNK_LENGTH = 128 * 1024;
 
+/** Typical records fit MAX_CHUNK_LENGTH at this count, so that most are serialized only once. */
+const MAX_CHUNK_RECORD_COUNT = 480;
+
 /**
  * Returns the chunks of `records` in order. A stored chunk is reused when its records appear again,
  * consecutively and with the same identity. A short chunk next to a change is merged into it, which
@@ -52,18 +55,17 @@ function isShort(chunk) {
   return chunk.length < MAX_CHUNK_LENGTH / 4;
 }
 
-/** Serializes `records` into chunks of similar size, each within MAX_CHUNK_LENGTH. */
+/** Serializes `records` into chunks, halving them until each part is within both limits. */
 function packRecords(records) {
-  const text = JSON.stringify(records);
-  if (text.length <= MAX_CHUNK_LENGTH || records.length === 1) {
-    return [{ records, length: text.length, text }];
+  if (records.length <= MAX_CHUNK_RECORD_COUNT) {
+    const text = JSON.stringify(records);
+    if (text.length <= MAX_CHUNK_LENGTH || records.length === 1) {
+      return [{ records, length: text.length, text }];
+    }
   }
-  // Filling chunks to three quarters leaves space for records of uneven length and for later inserts.
-  const chunkCount = Math.ceil(text.length / (MAX_CHUNK_LENGTH * 0.75));
-  const recordsPerChunk = Math.ceil(records.length / chunkCount);
-  const chunks = [];
-  for (let start = 0; start < records.length; start += recordsPerChunk) {
-    chunks.push(...packRecords(records.slice(start, start + recordsPerChunk)));
-  }
-  return chunks;
+  const middleIndex = Math.ceil(records.length / 2);
+  return [
+    ...packRecords(records.slice(0, middleIndex)),
+    ...packRecords(records.slice(middleIndex)),
+  ];
 }

@@ -48,15 +48,24 @@ export function decodeCollection(collectionName, entries) {
     return { number, records: JSON.parse(text), length: text.length };
   });
   const records = head.records.concat(...chunks.map(chunk => chunk.records));
-  const shape = RECORD_SHAPES[collectionName];
-  if (records.some(record => findInvalidField(record, shape))) {
-    throw new Error(`${collectionName} contains an invalid record`);
-  }
+  assertValidRecords(collectionName, records);
   return {
     records: Object.freeze(records),
     distanceUnit: head.distanceUnit,
     chunks,
   };
+}
+
+function assertValidRecords(collectionName, records) {
+  const shape = RECORD_SHAPES[collectionName];
+  for (const record of records) {
+    const fieldName = findInvalidField(record, shape);
+    if (fieldName) {
+      throw new Error(
+        `A record of ${collectionName} has an invalid ${fieldName}`,
+      );
+    }
+  }
 }
 
 /**
@@ -78,6 +87,11 @@ export function encodeCollection(
   const collectionKey = getCollectionKey(collectionName);
 
   const chunks = splitIntoChunks(records, storedChunks);
+  // One invalid record would make the whole collection corrupt at the next load.
+  chunks
+    .filter(chunk => chunk.number === undefined)
+    .forEach(chunk => assertValidRecords(collectionName, chunk.records));
+
   const totalLength = chunks.reduce((sum, chunk) => sum + chunk.length, 0);
   if (totalLength <= MAX_VALUE_BYTES) {
     const headText = encodeHead(records, []);

@@ -119,6 +119,14 @@ describe('after a failed read', () => {
   });
 });
 
+test('a record that could not be loaded again is never written', async () => {
+  const { repository } = await loadRepository(createMemoryStorage());
+
+  await expect(
+    repository.save({ trips: [buildTrip({ distance: NaN })] }, 'mi'),
+  ).rejects.toThrow('invalid distance');
+});
+
 test('a collection of a newer version is not overwritten', async () => {
   const { repository } = await loadRepository(
     createMemoryStorage({ entries: { [TRIPS_KEY]: '{"version":2}' } }),
