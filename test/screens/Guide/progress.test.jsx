@@ -137,6 +137,15 @@ describe('Roadmap', () => {
       expect(screen.getAllByRole('heading')[0]).toHaveTextContent(heading);
     },
   );
+
+  test('the step that adds an EV links to the garage once a vehicle exists', async () => {
+    await launchFromMore('Roadmap', { vehicles: [buildVehicle()] });
+    await pressText('First week');
+
+    await pressText('Open your garage');
+
+    expect(screen.getAllByRole('heading')[0]).toHaveTextContent('Garage');
+  });
 });
 
 describe('Achievements', () => {

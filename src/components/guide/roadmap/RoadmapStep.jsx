@@ -6,6 +6,7 @@ import { findSection } from '../../../content/guide';
 import { ROADMAP_SCREENS } from '../../../content/roadmapScreens';
 import { createThemedStyles } from '../../../hooks/createThemedStyles';
 import { useOpenSection } from '../../../hooks/useOpenSection';
+import { useVehicleList } from '../../../hooks/useVehicle';
 import { Icon } from '../../common/Icon';
 import { Touchable } from '../../common/Touchable';
 import { Typography } from '../../common/Typography';
@@ -51,6 +52,7 @@ export function RoadmapStep({ step, onToggle }) {
 function useStepLink({ sectionId, calculatorId, screen }) {
   const navigation = useNavigation();
   const openSection = useOpenSection();
+  const hasVehicle = useVehicleList().length > 0;
 
   if (sectionId) {
     return {
@@ -66,14 +68,16 @@ function useStepLink({ sectionId, calculatorId, screen }) {
       onPress: () => navigation.navigate('Calculator', { calculatorId }),
     };
   }
-  const { icon, label, isTab } = ROADMAP_SCREENS[screen];
+  const routeName =
+    screen === 'VehicleEdit' && hasVehicle ? 'GarageTab' : screen;
+  const { icon, label, isTab } = ROADMAP_SCREENS[routeName];
   return {
     icon,
     label,
     onPress: () =>
       isTab
-        ? navigation.popTo('Tabs', { screen })
-        : navigation.navigate(screen),
+        ? navigation.popTo('Tabs', { screen: routeName })
+        : navigation.navigate(routeName),
   };
 }
 
