@@ -1,16 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { findSection } from '../content/guide';
+import { usePushScreen } from './usePushScreen';
 
 /** Returns `openSection(sectionId)`. It pushes a Reader, so Back returns to the current screen. */
 export function useOpenSection() {
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   return useCallback(
     sectionId =>
-      navigation.push('Reader', {
+      pushScreen('Reader', {
         chapterId: findSection(sectionId).chapterId,
         sectionId,
       }),
-    [navigation],
+    [pushScreen],
   );
 }

@@ -1,5 +1,5 @@
 /** Drives the Reader and the quiz. Jest has no layout, so the driver sends the layout events. */
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { findChapter } from '../../src/content/guide';
 import { getQuizQuestions } from '../../src/content/quizzes';
@@ -77,6 +77,16 @@ export async function scrollReaderTo(
 /** Presses the first visible match. A query by role is slow in a rendered chapter. */
 export async function pressText(text) {
   fireEvent.press(screen.getAllByText(text)[0]);
+  await waitUntilSettled();
+}
+
+/** Sends both presses before the next render, as a double tap does while JavaScript is busy. */
+export async function pressTextTwice(text) {
+  const element = screen.getByText(text);
+  act(() => {
+    fireEvent.press(element);
+    fireEvent.press(element);
+  });
   await waitUntilSettled();
 }
 

@@ -9,15 +9,17 @@ import { SectionLinkRow } from '../../components/reference/SectionLinkRow';
 import { findSection } from '../../content/guide';
 import { findRoadHelpTopic } from '../../content/roadHelp';
 import { useOpenSection } from '../../hooks/useOpenSection';
+import { usePushScreen } from '../../hooks/usePushScreen';
 
-export function RoadHelpChecklistScreen({ navigation, route }) {
+export function RoadHelpChecklistScreen({ route }) {
   const section = findSection(route.params.sectionId);
   const [termId, setTermId] = useState(null);
   const openSection = useOpenSection();
+  const pushScreen = usePushScreen();
 
   function openLinkedSection(sectionId) {
     if (findRoadHelpTopic(sectionId)) {
-      navigation.push('RoadHelpChecklist', { sectionId });
+      pushScreen('RoadHelpChecklist', { sectionId });
     } else {
       openSection(sectionId);
     }

@@ -15,8 +15,10 @@ import {
   findWarningLight,
   listLightsWithSameSymbol,
 } from '../../content/warningLights';
+import { usePushScreen } from '../../hooks/usePushScreen';
 
 export function WarningLightScreen({ navigation, route }) {
+  const pushScreen = usePushScreen();
   const light = findWarningLight(route.params.lightId);
   const similarLights = listLightsWithSameSymbol(light);
 
@@ -44,9 +46,7 @@ export function WarningLightScreen({ navigation, route }) {
                   hasBadge
                   light={similarLight}
                   onPress={() =>
-                    navigation.push('WarningLight', {
-                      lightId: similarLight.id,
-                    })
+                    pushScreen('WarningLight', { lightId: similarLight.id })
                   }
                 />
               ))}

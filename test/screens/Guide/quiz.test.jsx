@@ -1,16 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import {
-  launchApp,
-  openTab,
-  press,
-  waitUntilSettled,
-} from '../../support/appDriver';
+import { screen } from '@testing-library/react-native';
+import { launchApp, openTab, press } from '../../support/appDriver';
 import {
   QUESTIONS,
   answerAllQuestions,
   answerQuestion,
   launchReader,
   pressText,
+  pressTextTwice,
 } from '../../support/guideDriver';
 import { readStoredData } from '../../support/storedData';
 
@@ -86,13 +82,8 @@ test('the result shows the score and only the missed questions', async () => {
 test('a double tap on "See your score" saves one attempt', async () => {
   const storage = await launchQuiz();
   await answerAllQuestions(1);
-  const button = screen.getByText('See your score');
 
-  act(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
-  await waitUntilSettled();
+  await pressTextTwice('See your score');
 
   expect(await readAttempts(storage)).toMatchObject([{ score: 7, total: 8 }]);
 });

@@ -1,7 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { press } from '../../support/appDriver';
-import { launchReader, pressText } from '../../support/guideDriver';
+import {
+  launchReader,
+  pressText,
+  pressTextTwice,
+} from '../../support/guideDriver';
 import { readStoredData } from '../../support/storedData';
 
 test('a second press removes a bookmark', async () => {
@@ -44,6 +48,15 @@ test('a section link opens its chapter above the current one', async () => {
 
   await pressText('cannot charge at home');
   expect(screen.getByText('Charging at home')).toBeOnTheScreen();
+  await press('Back');
+
+  expect(screen.getByText('Three speeds')).toBeOnTheScreen();
+});
+
+test('a double tap on a section link opens its chapter once', async () => {
+  await launchReader();
+
+  await pressTextTwice('cannot charge at home');
   await press('Back');
 
   expect(screen.getByText('Three speeds')).toBeOnTheScreen();
