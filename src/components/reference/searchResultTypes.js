@@ -1,4 +1,4 @@
-import CALCULATORS from '../../content/calculators.json';
+import { findCalculator } from '../../content/calculators';
 import { findChapter, findSection } from '../../content/guide';
 import { SEVERITIES, findWarningLight } from '../../content/warningLights';
 
@@ -39,7 +39,7 @@ export const RESULT_TYPES = {
   calculator: {
     group: 'Calculators',
     getOverline: () => 'Calculator',
-    getIcon: id => CALCULATORS.find(calculator => calculator.id === id).icon,
+    getIcon: id => findCalculator(id).icon,
     getRoute: id => ['Calculator', { calculatorId: id }],
   },
 };

@@ -17,8 +17,8 @@ const STOP_WORDS = new Set(
   here how i if im in into is it its ive just keeps know like looks may me
   mean means might must my need needs of on only or our percent please really
   should so someone some something still such tell than that the their them then there
-  these they thing this those to too use used using versus very vs want was we
-  were what whats when where which while who why will with would you your`.split(
+  these they thing this those to too use used using versus very vs want was way
+  we were what whats when where which while who why will with would you your`.split(
     /\s+/,
   ),
 );
