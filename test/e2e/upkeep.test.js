@@ -11,7 +11,7 @@ function openNamedScene(name) {
 
 async function deleteBySwipe(page, row) {
   await swipeRow(page, row);
-  await page.getByLabel('Delete', { exact: true }).click();
+  await page.getByLabel('Delete', { exact: true }).first().click();
 }
 
 test('a swipe deletes a trip', async () => {
@@ -38,4 +38,17 @@ test('a swipe deletes a service record', async () => {
   expect(
     await page.getByRole('heading', { name: 'No service history' }).count(),
   ).toBe(1);
+});
+
+test('the row that replaces a deleted one opens on a press', async () => {
+  const page = await openNamedScene('trips');
+  const firstRow = page.getByRole('button', { name: /°F .*mi\/kWh$/ }).first();
+  await firstRow.scrollIntoViewIfNeeded();
+  await deleteBySwipe(page, firstRow);
+  await page.getByText('Trip deleted').waitFor();
+
+  await firstRow.click();
+
+  await page.getByRole('heading', { name: 'Edit trip' }).waitFor();
+  expect(await page.getByRole('button', { name: 'Save trip' }).count()).toBe(1);
 });

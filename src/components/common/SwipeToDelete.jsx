@@ -11,17 +11,29 @@ import { IconButton } from './IconButton';
 export function SwipeToDelete({ recordId, onDelete, children }) {
   const styles = useStyles();
   const swipeableRef = useRef(null);
+  const hasOpenedRef = useRef(false);
   const renderDeleteButton = (progress, translation) => (
     <DeleteAction translation={translation} onDelete={onDelete} />
   );
 
   // A key would also reset the row, but would rebuild its views and gestures on every recycle.
-  useLayoutEffect(() => swipeableRef.current.reset(), [recordId]);
+  useLayoutEffect(() => {
+    if (hasOpenedRef.current) {
+      hasOpenedRef.current = false;
+      // reset skips the animation, but only close disables the tap gesture of an open row, which
+      // would cancel every press on the next record.
+      swipeableRef.current.reset();
+      swipeableRef.current.close();
+    }
+  }, [recordId]);
 
   return (
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
+      onSwipeableWillOpen={() => {
+        hasOpenedRef.current = true;
+      }}
       renderRightActions={renderDeleteButton}
       childrenContainerStyle={styles.row}
     >
