@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { RADII, SPACING } from '../../config/layout';
 import { ConfirmContext } from '../../hooks/useConfirm';
@@ -8,10 +8,11 @@ import { Typography } from '../common/Typography';
 
 export function ConfirmProvider({ children }) {
   const [request, setRequest] = useState(null);
-  const confirm = useCallback(
-    options => new Promise(resolve => setRequest({ ...options, resolve })),
-    [],
-  );
+  const confirm = useCallback(options => {
+    // The keyboard would cover the dialog's buttons.
+    Keyboard.dismiss();
+    return new Promise(resolve => setRequest({ ...options, resolve }));
+  }, []);
 
   function answer(isConfirmed) {
     request.resolve(isConfirmed);
@@ -20,7 +21,14 @@ export function ConfirmProvider({ children }) {
 
   return (
     <ConfirmContext value={confirm}>
-      {children}
+      {/* Paper's Dialog does not hide the screen under it from screen readers. */}
+      <View
+        collapsable={false}
+        aria-hidden={request !== null}
+        style={styles.app}
+      >
+        {children}
+      </View>
       {request && <ConfirmDialog request={request} onAnswer={answer} />}
     </ConfirmContext>
   );
@@ -61,6 +69,7 @@ function ConfirmDialog({ request, onAnswer }) {
 }
 
 const styles = StyleSheet.create({
+  app: { flex: 1 },
   dialog: {
     width: '88%',
     maxWidth: 420,

@@ -33,6 +33,8 @@ export function ToastProvider({ children }) {
     <ToastContext value={contextValue}>
       {children}
       <View
+        // Android would flatten this view, and its live region with it.
+        collapsable={false}
         aria-live="polite"
         style={[styles.stack, { bottom: insets.bottom + BOTTOM_OFFSET }]}
       >

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { TextInput as NativeTextInput, View } from 'react-native';
 import { TextInput, useTheme } from 'react-native-paper';
@@ -28,6 +29,7 @@ export function TextField({
   suggestions = [],
   dependentFields,
   onEdit,
+  selectTextOnFocus = false,
   ...inputProps
 }) {
   const styles = useStyles();
@@ -36,6 +38,13 @@ export function TextField({
     name,
     rules: { deps: dependentFields },
   });
+  const [isFocused, setIsFocused] = useState(false);
+  const error = fieldState.error?.message;
+
+  function handleBlur() {
+    setIsFocused(false);
+    field.onBlur();
+  }
 
   function changeText(text) {
     field.onChange(text);
@@ -67,19 +76,23 @@ export function TextField({
       isOptional={isOptional}
       badge={badge}
       hint={hint}
-      error={fieldState.error?.message}
+      error={error}
     >
       <TextInput
         ref={field.ref}
         mode="outlined"
         dense
         aria-label={label}
-        accessibilityHint={unit}
+        accessibilityHint={[unit, error].filter(Boolean).join('. ')}
         value={field.value}
         error={fieldState.invalid}
         onChangeText={changeText}
-        onBlur={field.onBlur}
+        onFocus={() => setIsFocused(true)}
+        onBlur={handleBlur}
+        // Android also selects all on a layout pass while focused, so a digit would replace the text.
+        selectTextOnFocus={selectTextOnFocus && !isFocused}
         returnKeyType={inputProps.multiline ? 'default' : 'done'}
+        // 0 removes Paper's limit of 1.5.
         maxFontSizeMultiplier={0}
         placeholderTextColor={colors.onSurfaceVariant}
         activeOutlineColor={colors.accent}
