@@ -1,9 +1,7 @@
-import { StyleSheet, View } from 'react-native';
 import { CHARGE_TYPES } from '../../domain/chargeTypes';
 import { formatDate } from '../../utils/dates';
 import { formatMoney, formatNumber } from '../../utils/formatNumber';
-import { ListRow } from '../common/ListRow';
-import { Typography } from '../common/Typography';
+import { LogRow } from '../common/LogRow';
 
 export function ChargeSessionRow({ session, currency, onPress }) {
   const { label, icon, tone } = CHARGE_TYPES[session.type];
@@ -14,34 +12,16 @@ export function ChargeSessionRow({ session, currency, onPress }) {
   ];
 
   return (
-    <ListRow
+    <LogRow
       icon={icon}
       tone={tone}
       title={session.location ?? label}
       subtitle={details.filter(Boolean).join(' · ')}
-      hasChevron={false}
+      figure={session.cost === 0 ? 'Free' : formatMoney(session.cost, currency)}
+      figureCaption={`${formatNumber(session.kwh, 1)} kWh`}
+      note={session.note}
       onPress={onPress}
-      trailing={
-        <View style={styles.amounts}>
-          <Typography variant="strong">
-            {session.cost === 0 ? 'Free' : formatMoney(session.cost, currency)}
-          </Typography>
-          <Typography variant="caption" color="onSurfaceVariant">
-            {`${formatNumber(session.kwh, 1)} kWh`}
-          </Typography>
-        </View>
-      }
-    >
-      {session.note && (
-        <Typography
-          variant="caption"
-          color="onSurfaceVariant"
-          numberOfLines={1}
-        >
-          {session.note}
-        </Typography>
-      )}
-    </ListRow>
+    />
   );
 }
 
@@ -51,7 +31,3 @@ function describeChargeLevels({ startPct, endPct }) {
   }
   return endPct === null ? `from ${startPct}%` : `${startPct} to ${endPct}%`;
 }
-
-const styles = StyleSheet.create({
-  amounts: { alignItems: 'flex-end', maxWidth: '45%' },
-});

@@ -23,10 +23,17 @@ const SERIES = [
   { label: 'DC fast', color: 'accent' },
 ];
 
+/** A longer total needs LONG_TOTAL_CARD_WIDTH, or it would break inside the number. */
+const MAX_SHORT_TOTAL_LENGTH = 11;
+const LONG_TOTAL_CARD_WIDTH = 165;
+
 /** The type filter, and the chart and totals of the `months` that it selects. */
 export function ChargingOverview({ months, currency, type, onTypeChange }) {
   const today = useToday();
   const year = today.slice(0, 4);
+  const lifetimeTotals = sumMonths(months);
+  const isTotalLong =
+    formatMoney(lifetimeTotals.cost, currency).length > MAX_SHORT_TOTAL_LENGTH;
 
   return (
     <View style={styles.overview}>
@@ -43,7 +50,9 @@ export function ChargingOverview({ months, currency, type, onTypeChange }) {
             months={listRecentMonths(months, months[0].month)}
             currency={currency}
           />
-          <FieldRow>
+          <FieldRow
+            minFieldWidth={isTotalLong ? LONG_TOTAL_CARD_WIDTH : undefined}
+          >
             <TotalsCard
               label="This year"
               totals={sumMonths(
@@ -53,7 +62,7 @@ export function ChargingOverview({ months, currency, type, onTypeChange }) {
             />
             <TotalsCard
               label="Lifetime"
-              totals={sumMonths(months)}
+              totals={lifetimeTotals}
               currency={currency}
             />
           </FieldRow>

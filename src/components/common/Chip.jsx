@@ -48,7 +48,7 @@ export function FilterChips({ label, options, value, onChange }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: 6 },
   pill: {
     alignItems: 'center',
     paddingHorizontal: 14,

@@ -2,15 +2,13 @@ import { Children } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { SPACING } from '../../config/layout';
 
-const MIN_FIELD_WIDTH = 130;
-
 /** Places fields side by side, and stacks them when the font scale leaves too little width. */
-export function FieldRow({ children }) {
+export function FieldRow({ minFieldWidth = 130, children }) {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
       {Children.map(children, field => (
-        <View style={[styles.cell, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}>
+        <View style={[styles.cell, { flexBasis: minFieldWidth * fontScale }]}>
           {field}
         </View>
       ))}

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { RADII, SPACING } from '../../config/layout';
 import { describeSavings } from '../../domain/savingsText';
 import { createThemedStyles } from '../../hooks/createThemedStyles';
@@ -11,12 +11,13 @@ import { Typography } from '../common/Typography';
 const MAX_BAR_HEIGHT = 56;
 const MIN_BAR_HEIGHT = 6;
 
-/** A longer amount takes the width of the bars. */
+/** At a font scale of 1. A longer amount takes the width of the bars. */
 const MAX_COST_LENGTH_WITH_BARS = 9;
 
 /** The translucent card on Home. The last of `recentMonths` is the current month. */
 export function MonthSummary({ recentMonths, onPress }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { currency } = useSettings();
   const { month, totals } = recentMonths.at(-1);
   const costText = formatMoney(totals.cost, currency);
@@ -42,7 +43,7 @@ export function MonthSummary({ recentMonths, onPress }) {
             {costText}
           </Typography>
         </View>
-        {costText.length <= MAX_COST_LENGTH_WITH_BARS && (
+        {costText.length * fontScale <= MAX_COST_LENGTH_WITH_BARS && (
           <CostBars recentMonths={recentMonths} />
         )}
       </View>

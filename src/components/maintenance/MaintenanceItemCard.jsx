@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/layout';
 import { describeInterval } from '../../domain/maintenanceText';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useSettings } from '../../hooks/useSettings';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -10,6 +11,7 @@ import { ItemStatus } from './ItemStatus';
 /** An item of the Maintenance list. One that is Due or Soon can be marked done without opening it. */
 export function MaintenanceItemCard({ assessment, onOpen, onMarkDone }) {
   const { distanceUnit } = useSettings();
+  const isLargeText = useIsLargeText();
   const { item, status } = assessment;
   const isOk = status === 'ok';
   return (
@@ -20,7 +22,7 @@ export function MaintenanceItemCard({ assessment, onOpen, onMarkDone }) {
           <Typography
             variant="caption"
             color="onSurfaceVariant"
-            style={styles.interval}
+            style={[styles.interval, isLargeText && styles.fullWidthInterval]}
           >
             {describeInterval(item, distanceUnit)}
           </Typography>
@@ -42,9 +44,12 @@ const styles = StyleSheet.create({
   cardWithoutFooter: { paddingBottom: SPACING.lg },
   footer: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.sm,
   },
-  interval: { flex: 1, paddingVertical: SPACING.md },
+  interval: { flexGrow: 1, flexBasis: 0, paddingVertical: SPACING.md },
+  fullWidthInterval: { flexBasis: '100%', paddingBottom: 0 },
 });

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { ChargeSessionFields } from '../../../components/charging/ChargeSessionFields';
-import { IconButton } from '../../../components/common/IconButton';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { chargeSessionSchema } from '../../../domain/schemas/chargeSessionSchema';
 import {
@@ -41,16 +40,8 @@ export function ChargeSessionEditScreen({ route }) {
       form={form}
       title={session ? 'Edit charge' : 'Log a charge'}
       saveLabel="Save charge"
-      actions={
-        session && (
-          <IconButton
-            icon="delete-outline"
-            label="Delete charge"
-            color="error"
-            onPress={() => form.runAndClose(() => deleteChargeSession(session))}
-          />
-        )
-      }
+      deleteLabel="Delete charge"
+      onDelete={session && (() => deleteChargeSession(session))}
     >
       <ChargeSessionFields
         vehicle={vehicle}

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { IconButton } from '../../../components/common/IconButton';
 import { FormScreen } from '../../../components/forms/FormScreen';
 import { NumberField } from '../../../components/forms/NumberField';
 import { TextField } from '../../../components/forms/TextField';
@@ -41,18 +40,8 @@ export function ServiceEntryEditScreen({ route }) {
       form={form}
       title={entry ? 'Edit service record' : 'Mark done'}
       saveLabel="Save record"
-      actions={
-        entry && (
-          <IconButton
-            icon="delete-outline"
-            label="Delete record"
-            color="error"
-            onPress={() =>
-              form.runAndClose(() => deleteServiceEntry(itemId, entry))
-            }
-          />
-        )
-      }
+      deleteLabel="Delete record"
+      onDelete={entry && (() => deleteServiceEntry(itemId, entry))}
     >
       <ItemList items={[item]} />
       <ServiceReadingFields vehicle={vehicle} />

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { IconButton } from '../../../components/common/IconButton';
 import { DateField } from '../../../components/forms/DateField';
 import { FieldRow } from '../../../components/forms/FieldRow';
 import { FormScreen } from '../../../components/forms/FormScreen';
@@ -47,16 +46,8 @@ export function TripEditScreen({ route }) {
       form={form}
       title={trip ? 'Edit trip' : 'New trip'}
       saveLabel="Save trip"
-      actions={
-        trip && (
-          <IconButton
-            icon="delete-outline"
-            label="Delete trip"
-            color="error"
-            onPress={() => form.runAndClose(() => deleteTrip(trip))}
-          />
-        )
-      }
+      deleteLabel="Delete trip"
+      onDelete={trip && (() => deleteTrip(trip))}
     >
       <FieldRow>
         <NumberField
