@@ -1,4 +1,6 @@
-import { fillFields, openTab, press } from './appDriver';
+import { fillFields, launchApp, openTab, press } from './appDriver';
+import { buildVehicle } from './records';
+import { readStoredData } from './storedData';
 
 export const VEHICLE_INPUT = {
   Make: 'Kia',
@@ -19,6 +21,18 @@ export async function openVehicleDetail() {
 /** Opens the active vehicle's charging log from Home. */
 export function openChargingLog() {
   return press(/^Charging in/);
+}
+
+export async function launchWithSessions(chargeSessions = []) {
+  const { storage } = await launchApp({
+    vehicles: [buildVehicle()],
+    chargeSessions,
+  });
+  return storage;
+}
+
+export async function readSessions(storage) {
+  return (await readStoredData(storage)).chargeSessions;
 }
 
 export async function logCharge(textByLabel) {

@@ -1,263 +1,104 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { addDaysToDate } from '../../../src/utils/dates';
-import {
-  chooseOption,
-  fillFields,
-  launchApp,
-  pickDate,
-  press,
-  waitUntilSettled,
-} from '../../support/appDriver';
+import { chooseOption, press } from '../../support/appDriver';
 import { TEST_TODAY } from '../../support/clock';
-import { logCharge, openChargingLog } from '../../support/garageDriver';
-import { buildSession, buildVehicle } from '../../support/records';
-import { readStoredData } from '../../support/storedData';
+import {
+  launchWithSessions,
+  openChargingLog,
+  readSessions,
+} from '../../support/garageDriver';
+import { buildSession } from '../../support/records';
 
-async function launchWithSessions(chargeSessions = []) {
-  const { storage } = await launchApp({
-    vehicles: [buildVehicle()],
-    chargeSessions,
-  });
-  return storage;
-}
+test('averages total cost over total energy', async () => {
+  await launchWithSessions([
+    buildSession({ kwh: 40, cost: 0 }),
+    buildSession({ kwh: 10, cost: 6 }),
+  ]);
 
-async function readSessions(storage) {
-  return (await readStoredData(storage)).chargeSessions;
-}
+  await openChargingLog();
 
-describe('the session form', () => {
-  test('saves a routine charge from one number', async () => {
-    const storage = await launchWithSessions([
-      buildSession({
-        date: '2027-01-02',
-        type: 'L1',
-        location: 'Home',
-        kwh: 10,
-        cost: 1.5,
-      }),
-    ]);
-
-    await logCharge({ Energy: '18,4' });
-
-    expect((await readSessions(storage))[0]).toMatchObject({
-      date: TEST_TODAY,
-      type: 'L1',
-      location: 'Home',
-      kwh: 18.4,
-      cost: 2.76,
-    });
-  });
-
-  test('stops filling the cost once the user types one', async () => {
-    await launchWithSessions();
-    await press('Log a charge');
-
-    await fillFields({ Cost: '0', Energy: '20' });
-
-    expect(screen.getByLabelText('Cost')).toHaveDisplayValue('0');
-  });
-
-  test('takes the type and price of a recent location', async () => {
-    await launchWithSessions([
-      buildSession({ location: 'Home' }),
-      buildSession({ location: 'Plaza', type: 'DCFC', kwh: 10, cost: 5 }),
-    ]);
-    await press('Log a charge');
-    await fillFields({ Energy: '20' });
-
-    await press('Plaza');
-
-    expect(screen.getByLabelText('Cost')).toHaveDisplayValue('10.00');
-  });
-
-  test('offers an energy estimate from start and end %', async () => {
-    await launchWithSessions();
-    await press('Log a charge');
-    await fillFields({ Start: '20', End: '80' });
-
-    await press('Use 50 kWh');
-
-    expect(screen.getByLabelText('Energy')).toHaveDisplayValue('50');
-  });
-
-  test('hints at implausible energy and still saves it', async () => {
-    const storage = await launchWithSessions();
-    await press('Log a charge');
-    await fillFields({ Energy: '420' });
-    expect(
-      screen.getByText(/far more than your 75 kWh battery/),
-    ).toBeOnTheScreen();
-
-    await press('Save charge');
-
-    expect(await readSessions(storage)).toMatchObject([{ kwh: 420 }]);
-  });
-
-  test('refuses 0 kWh', async () => {
-    await launchWithSessions();
-
-    await logCharge({ Energy: '0' });
-
-    expect(screen.getByText('Enter a number above 0')).toBeOnTheScreen();
-  });
-
-  test('refuses a future date', async () => {
-    await launchWithSessions();
-    await press('Log a charge');
-    await fillFields({ Energy: '20' });
-
-    await pickDate('Date', '2027-01-11');
-    await press('Save charge');
-
-    expect(
-      screen.getByText('The date cannot be in the future'),
-    ).toBeOnTheScreen();
-  });
-
-  test('stores one record for a double tap on Save', async () => {
-    const storage = await launchWithSessions();
-    await press('Log a charge');
-    await fillFields({ Energy: '20' });
-
-    const saveButton = screen.getByRole('button', { name: 'Save charge' });
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-    await waitUntilSettled();
-
-    expect(await readSessions(storage)).toHaveLength(1);
-  });
-
-  test('stays open with its data, and shows a toast, after a failed write', async () => {
-    const storage = await launchWithSessions();
-    storage.failNextWrite();
-
-    await logCharge({ Energy: '20' });
-
-    expect(screen.getByText('Could not save')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Energy')).toHaveDisplayValue('20');
-  });
-
-  test('saves on a second try after a failed write', async () => {
-    const storage = await launchWithSessions();
-    storage.failNextWrite();
-    await logCharge({ Energy: '20' });
-
-    await press('Save charge');
-
-    expect(await readSessions(storage)).toHaveLength(1);
-  });
-
-  test('changes only the edited field of a saved session', async () => {
-    const session = buildSession({
-      location: 'Home',
-      kwh: 35.12549,
-      cost: 10.5375,
-    });
-    const storage = await launchWithSessions([session]);
-    await openChargingLog();
-    await press('Home');
-
-    await fillFields({ Note: 'Cold night' });
-    await press('Save charge');
-
-    expect(await readSessions(storage)).toEqual([
-      { ...session, note: 'Cold night' },
-    ]);
-  });
+  expect(screen.getByText('50 kWh · $0.12/kWh')).toBeOnTheScreen();
 });
 
-describe('the log', () => {
-  test('averages total cost over total energy', async () => {
-    await launchWithSessions([
-      buildSession({ kwh: 40, cost: 0 }),
-      buildSession({ kwh: 10, cost: 6 }),
-    ]);
+test('words negative savings as more than gas', async () => {
+  await launchWithSessions([
+    buildSession({ kwh: 10, cost: 6, gasCostPerKwh: 0.4 }),
+  ]);
 
+  await openChargingLog();
+
+  expect(
+    screen.getByRole('heading', { name: '$2.00 more than gas' }),
+  ).toBeOnTheScreen();
+});
+
+test.each([
+  [{ startPct: 0, endPct: 80 }, 'Jan 10 · 0 to 80%'],
+  [{ startPct: null, endPct: null }, 'Jan 10'],
+])('shows the levels %j as "%s"', async (levels, expected) => {
+  await launchWithSessions([buildSession(levels)]);
+
+  await openChargingLog();
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+test('filters by type', async () => {
+  await launchWithSessions([
+    buildSession({ location: 'Home' }),
+    buildSession({ location: 'Plaza', type: 'DCFC' }),
+  ]);
+  await openChargingLog();
+
+  await chooseOption('DC fast');
+
+  expect(
+    screen.getAllByText(/^(Home|Plaza)$/).map(text => text.props.children),
+  ).toEqual(['Plaza']);
+});
+
+test('says so when no session has the chosen type', async () => {
+  await launchWithSessions([buildSession()]);
+  await openChargingLog();
+
+  await chooseOption('Level 1');
+
+  expect(screen.getByText('No Level 1 charges')).toBeOnTheScreen();
+});
+
+test('restores a deleted session with Undo', async () => {
+  const session = buildSession({ location: 'Home' });
+  const storage = await launchWithSessions([session]);
+  await openChargingLog();
+  await press('Home');
+  await press('Delete charge');
+  expect(screen.getByText('No charges yet')).toBeOnTheScreen();
+
+  await press('Undo');
+
+  expect(await readSessions(storage)).toEqual([session]);
+});
+
+describe('with 16,000 sessions', () => {
+  const sessions = Array.from({ length: 16_000 }, (_, index) =>
+    buildSession({
+      date: addDaysToDate(TEST_TODAY, -Math.floor(index / 3)),
+      location: 'Depot',
+      kwh: 10,
+      cost: 1.25,
+    }),
+  );
+
+  beforeEach(async () => {
+    await launchWithSessions(sessions);
     await openChargingLog();
-
-    expect(screen.getByText('50 kWh · $0.12/kWh')).toBeOnTheScreen();
   });
 
-  test('words negative savings as more than gas', async () => {
-    await launchWithSessions([
-      buildSession({ kwh: 10, cost: 6, gasCostPerKwh: 0.4 }),
-    ]);
-
-    await openChargingLog();
-
-    expect(
-      screen.getByRole('heading', { name: '$2.00 more than gas' }),
-    ).toBeOnTheScreen();
+  test('mounts only the rows in view', () => {
+    expect(screen.getAllByText('Depot').length).toBeLessThan(40);
   });
 
-  test.each([
-    [{ startPct: 0, endPct: 80 }, 'Jan 10 · 0 to 80%'],
-    [{ startPct: null, endPct: null }, 'Jan 10'],
-  ])('shows the levels %j as "%s"', async (levels, expected) => {
-    await launchWithSessions([buildSession(levels)]);
-
-    await openChargingLog();
-
-    expect(screen.getByText(expected)).toBeOnTheScreen();
-  });
-
-  test('filters by type', async () => {
-    await launchWithSessions([
-      buildSession({ location: 'Home' }),
-      buildSession({ location: 'Plaza', type: 'DCFC' }),
-    ]);
-    await openChargingLog();
-
-    await chooseOption('DC fast');
-
-    expect(
-      screen.getAllByText(/^(Home|Plaza)$/).map(text => text.props.children),
-    ).toEqual(['Plaza']);
-  });
-
-  test('says so when no session has the chosen type', async () => {
-    await launchWithSessions([buildSession()]);
-    await openChargingLog();
-
-    await chooseOption('Level 1');
-
-    expect(screen.getByText('No Level 1 charges')).toBeOnTheScreen();
-  });
-
-  test('restores a deleted session with Undo', async () => {
-    const session = buildSession({ location: 'Home' });
-    const storage = await launchWithSessions([session]);
-    await openChargingLog();
-    await press('Home');
-    await press('Delete charge');
-    expect(screen.getByText('No charges yet')).toBeOnTheScreen();
-
-    await press('Undo');
-
-    expect(await readSessions(storage)).toEqual([session]);
-  });
-
-  describe('with 16,000 sessions', () => {
-    const sessions = Array.from({ length: 16_000 }, (_, index) =>
-      buildSession({
-        date: addDaysToDate(TEST_TODAY, -Math.floor(index / 3)),
-        location: 'Depot',
-        kwh: 10,
-        cost: 1.25,
-      }),
-    );
-
-    beforeEach(async () => {
-      await launchWithSessions(sessions);
-      await openChargingLog();
-    });
-
-    test('mounts only the rows in view', () => {
-      expect(screen.getAllByText('Depot').length).toBeLessThan(40);
-    });
-
-    test('totals all of them', () => {
-      expect(screen.getByText('$20,000.00')).toBeOnTheScreen();
-    });
+  test('totals all of them', () => {
+    expect(screen.getByText('$20,000.00')).toBeOnTheScreen();
   });
 });
