@@ -6,16 +6,14 @@ import { Button } from '../../components/common/Button';
 import { ListRow } from '../../components/common/ListRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Screen } from '../../components/layout/Screen';
-import CALCULATORS from '../../content/calculators.json';
+import { findCalculator } from '../../content/calculators';
 import { findSection } from '../../content/guide';
 import { useCalculatorForm } from '../../hooks/useCalculatorForm';
 import { CALCULATOR_BY_ID } from './calculators';
 
 export function CalculatorScreen({ route, navigation }) {
   const { calculatorId } = route.params;
-  const { title, sectionId } = CALCULATORS.find(
-    ({ id }) => id === calculatorId,
-  );
+  const { title, sectionId } = findCalculator(calculatorId);
   const { chapterId, heading } = findSection(sectionId);
   const calculator = CALCULATOR_BY_ID[calculatorId];
   const form = useCalculatorForm(calculator.createRows);
