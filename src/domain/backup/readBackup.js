@@ -1,6 +1,6 @@
 import { formatNumber } from '../../utils/formatNumber';
 import { COLLECTION_NAMES } from '../recordShapes';
-import { checkRowCount } from '../transfer/fileLimits';
+import { checkRowCount, countOccurrences } from '../transfer/fileLimits';
 import { mapItems, scaleProgress } from '../transfer/steps';
 import { TransferError } from '../transfer/TransferError';
 import { BACKUP_FORMAT, BACKUP_VERSION, countLogEntries } from './backupFormat';
@@ -8,6 +8,9 @@ import { cleanRecord, findUnusableField } from './restoredRecords';
 import { restoreInvariants } from './restoreInvariants';
 
 const FORMAT_SEARCH_LENGTH = 200;
+
+/** Occurs once in each log entry, and never inside a JSON string, where quotes are escaped. */
+const LOG_ENTRY_KEY = '"date":';
 
 const RECORD_LABELS = {
   settings: 'settings record',
@@ -32,6 +35,7 @@ const FOREIGN_FILE_MESSAGE =
  * @throws {TransferError} For a foreign, truncated, damaged, oversized or newer-version file.
  */
 export function* readBackup(text) {
+  checkRowCount(countOccurrences(text, LOG_ENTRY_KEY));
   const { createdAt, data: fileData } = parseEnvelope(text);
   const lists = { ...fileData, settings: [fileData.settings] };
   const missingName = COLLECTION_NAMES.find(

@@ -29,8 +29,9 @@ export function* writeBackup(data, createdAt) {
       writtenCount / totalCount,
       (writtenCount + data[name].length) / totalCount,
       visitBatches(data[name], (records, startIndex) => {
-        const lines = records.map(record => JSON.stringify(record));
-        builder.append(`${startIndex > 0 ? ',' : ''}\n${lines.join(',\n')}`);
+        builder.append(startIndex > 0 ? ',\n' : '\n');
+        // The slice removes the brackets, since all batches belong to one array.
+        builder.append(JSON.stringify(records).slice(1, -1));
       }),
     );
     builder.append(']');

@@ -1,12 +1,19 @@
 import Papa from 'papaparse';
+import { MAX_FILE_ROW_COUNT } from '../../config/limits';
 import { formatNumber } from '../../utils/formatNumber';
-import { checkFileSize, checkRowCount } from '../transfer/fileLimits';
+import {
+  checkFileSize,
+  checkRowCount,
+  countOccurrences,
+} from '../transfer/fileLimits';
 import { TransferError } from '../transfer/TransferError';
 import { findHeader } from './findHeader';
 
 const CHUNK_LENGTH = 32 * 1024;
 const BYTE_ORDER_MARK = '\uFEFF';
 const REPLACEMENT_CHARACTER = '\uFFFD';
+const ROW = /(?:"[^"]*"?|[^"\r\n]+)+/g;
+const CELL_CONTENT = /[^\s,;|"]/;
 const JSON_START = /^\s*(?:\[\s*)?\{/;
 
 /**
@@ -27,6 +34,9 @@ export function* readCsvTable(text) {
     throw new TransferError(
       'No table with dates was found in this file. In your spreadsheet, save it as "CSV UTF-8" and try again.',
     );
+  }
+  if (countOccurrences(text, newline) > MAX_FILE_ROW_COUNT) {
+    checkRowCountBeforeParsing(text, header.rowNumber);
   }
 
   const rows = [];
@@ -50,6 +60,17 @@ export function* readCsvTable(text) {
     rows,
     hasUnreadableCharacters: text.includes(REPLACEMENT_CHARACTER),
   };
+}
+
+/** Blank rows and line breaks inside quotes do not count. Stops at the first row above the limit. */
+function checkRowCountBeforeParsing(text, headerRowNumber) {
+  let rowCount = -headerRowNumber;
+  for (const match of text.matchAll(ROW)) {
+    if (CELL_CONTENT.test(match[0])) {
+      rowCount += 1;
+      checkRowCount(rowCount);
+    }
+  }
 }
 
 /**

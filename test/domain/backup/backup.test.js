@@ -158,6 +158,16 @@ describe('refusals', () => {
   });
 });
 
+test('a log of several batches is written whole', () => {
+  const chargeSessions = Array.from({ length: 600 }, (_, index) =>
+    buildSession({ id: `session-${index}` }),
+  );
+
+  const text = writeText({ ...BACKUP.data, chargeSessions });
+
+  expect(JSON.parse(text).data.chargeSessions).toEqual(chargeSessions);
+});
+
 describe('an edited backup', () => {
   test('has its logs sorted newest first', () => {
     const { trips } = restoreWith({ trips: [...BACKUP.data.trips].reverse() });
