@@ -11,7 +11,8 @@ const TEMPORARY_DIRECTORY = `${Dirs.CacheDir}/transfer`;
 
 /**
  * Opens the file dialog, and calls `readFile({ name, size, readText })` for the chosen file. Any
- * type can be chosen, because file providers label CSV and JSON files inconsistently.
+ * type can be chosen, because file providers label CSV and JSON files inconsistently. FileSystem
+ * decodes the percent-encoded file:// URI of iOS and opens the content:// URI of Android itself.
  *
  * @returns The result of `readFile`, or null when the user cancels.
  */
@@ -36,9 +37,9 @@ async function pickFile(readFile) {
   }
 }
 
-/** Some Android providers report no size. A copy has one, without being read into memory. */
+/** Some Android providers report a size of null, 0 or -1. A copy has the real one, without being read into memory. */
 async function measureFile({ uri, size }) {
-  if (size !== null) {
+  if (size > 0) {
     return { path: uri, size };
   }
   const path = await createTemporaryPath('picked');

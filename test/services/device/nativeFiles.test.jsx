@@ -66,12 +66,15 @@ describe('pickFile', () => {
     expect(result).toEqual(['log.csv', 8, 'Date,kWh']);
   });
 
-  test('measures a file of unknown size without reading it', async () => {
-    offerFile(null);
+  test.each([null, 0, -1])(
+    'measures a file of reported size %s without reading it',
+    async reportedSize => {
+      offerFile(reportedSize);
 
-    expect(await nativeFiles.pickFile(({ size }) => size)).toBe(8);
-    expect(FileSystem.readFile).not.toHaveBeenCalled();
-  });
+      expect(await nativeFiles.pickFile(({ size }) => size)).toBe(8);
+      expect(FileSystem.readFile).not.toHaveBeenCalled();
+    },
+  );
 
   test('deletes only temporary copies, also after a refusal', async () => {
     offerFile(null);
