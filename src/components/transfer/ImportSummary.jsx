@@ -1,3 +1,4 @@
+import { isBarePriceHeader } from '../../domain/csv/columnRules';
 import { formatDistance } from '../../domain/units';
 import { useSettings } from '../../hooks/useSettings';
 import { formatDate } from '../../utils/dates';
@@ -11,7 +12,7 @@ const IMPLAUSIBLE_BATTERY_MULTIPLE = 1.5;
 /** The totals of an import, and its side effects. `pricePerKwh` is null while its input is invalid. */
 export function ImportSummary({ analysis, vehicle, pricePerKwh }) {
   const { currency, distanceUnit } = useSettings();
-  const { sessions, skippedRows, summary } = analysis;
+  const { sessions, skippedRows, summary, columns } = analysis;
 
   if (sessions.length === 0) {
     return summary.duplicateCount > 0 ? (
@@ -33,7 +34,13 @@ export function ImportSummary({ analysis, vehicle, pricePerKwh }) {
 
   const isCostKnown = summary.unpricedCount === 0 || pricePerKwh !== null;
   const cost = summary.knownCost + summary.unpricedKwh * (pricePerKwh ?? 0);
+  const isCostAmbiguous =
+    summary.knownCost > 0 &&
+    !columns.unitPrice &&
+    isBarePriceHeader(columns.cost.normalizedHeader);
   const remarks = [
+    isCostAmbiguous &&
+      `"${columns.cost.header}" is read as the total for each session. If it is per kWh, choose it as the "Price per kWh" column below.`,
     summary.mergedFeeCount > 0 &&
       `The costs include ${formatCount(summary.mergedFeeCount, 'separate fee')}, such as for parking.`,
     summary.maxOdometer > vehicle.odometer &&

@@ -1,5 +1,5 @@
 import { mapItems, scaleProgress, visitItems } from '../transfer/steps';
-import { isMeterReadingHeader } from './columnRules';
+import { isEnergyPartHeader, isMeterReadingHeader } from './columnRules';
 import { findDuplicates } from './findDuplicates';
 import { findQuantityUnit } from './headerText';
 import { addToSummary, createEmptySummary } from './importSummary';
@@ -19,7 +19,9 @@ import { SKIP_REASONS } from './skipReasons';
 export function* analyzeTable(table, options) {
   const allColumns = describeColumns(table);
   const columns = proposeColumns(allColumns, options.columns);
-  const columnProblem = findColumnProblem(columns);
+  const columnProblem =
+    findColumnProblem(columns) ??
+    findSplitEnergyProblem(columns, allColumns, options);
   const layout = { allColumns, columns, columnProblem, questions: [] };
   if (columnProblem) {
     return {
@@ -65,6 +67,17 @@ function findColumnProblem({ date, energy, meterStart }) {
   }
   return isMeterReadingHeader(energy.normalizedHeader) && !meterStart
     ? { role: 'meterStart', message: SKIP_REASONS.meterColumn }
+    : null;
+}
+
+/** One of several parts, such as peak and off-peak energy, is imported only by the user's choice. */
+function findSplitEnergyProblem({ energy }, allColumns, options) {
+  const partColumns = allColumns.filter(column =>
+    isEnergyPartHeader(column.normalizedHeader),
+  );
+  const isChosen = options.columns?.energy !== undefined;
+  return !isChosen && partColumns.length > 1 && partColumns.includes(energy)
+    ? { role: 'energy', message: SKIP_REASONS.splitEnergy }
     : null;
 }
 

@@ -32,10 +32,17 @@ const COST = /cost|kosten|paid|bezahlt|betrag|spen[dt]/;
 const PRICE = /price|preis/;
 const MONEY = anyOf(COST, PRICE, /\bfees?\b|gebuehr/);
 const TOTAL = /total|gesamt|summe/;
+const ANY_TOTAL = anyOf(TOTAL, /[ck]umul|running|to date|\bytd\b/);
 const GROSS = /\bin[ck]l?\b|includ|gross|brutto/;
 const NET = /\bex[ck]?l?\b|exclud|\bnet(to)?\b|subtotal/;
 const METER = /\bmeter|z(ae|.)hler|reading|cumul|kumul|lifetime/;
 const METER_READING = allOf(METER, without(/diff|delta/));
+const TARIFF_PERIOD = /peak|\b(ht|nt)\b|(hoch|nieder)tarif/;
+const ENERGY_PART = allOf(
+  anyOf(ENERGY, ENERGY_UNIT),
+  anyOf(TARIFF_PERIOD, /solar|\bpv\b|sonne|grid|netz/),
+  without(anyOf(MONEY, RATE, TOTAL, /%/)),
+);
 const STATE_OF_CHARGE =
   /\bsoc\b|state of charge|batter|akku|ladestand|ladezustand|%/;
 const NOT_STATE_OF_CHARGE = anyOf(
@@ -48,6 +55,8 @@ const getUnit = cell => parseNumberCell(cell)?.unit ?? '';
 const hasEnergyUnit = cell => /^[km]?wh$/.test(getUnit(cell));
 
 export const isMeterReadingHeader = header => METER_READING.test(header);
+export const isEnergyPartHeader = header => ENERGY_PART.test(header);
+export const isTotalHeader = header => ANY_TOTAL.test(header);
 export const isBarePriceHeader = header =>
   PRICE.test(header) && !TOTAL.test(header);
 
@@ -119,6 +128,7 @@ export const COLUMN_RULES = {
     exclude: anyOf(
       RATE,
       ENERGY_UNIT,
+      TARIFF_PERIOD,
       /^(vat|tax|mwst|ust|steuer)|parking|\bpark|idle|blockier|standing|sav(ing|ed)|erspar|discount|rabatt|cent(er|re)|stelle|\bgas\b|petrol|benzin|referen/,
     ),
     isValidCell: cell => isNumber(cell) && !hasEnergyUnit(cell),

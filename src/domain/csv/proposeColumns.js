@@ -1,10 +1,11 @@
 import { COLUMN_RULES, METER_RULES, isBarePriceHeader } from './columnRules';
 import { normalizeHeader } from './headerText';
 import { isMissingValue, parseNumberCell } from './numberCells';
+import { isRunningTotalColumn } from './runningTotals';
 
 const SAMPLE_ROW_COUNT = 100;
 
-/** Returns `{ index, header, normalizedHeader, samples }` for each column of `table`. */
+/** Returns `{ index, header, normalizedHeader, samples, isRunningTotal }` for each column of `table`. */
 export function describeColumns({ headers, rows }) {
   const stride = Math.ceil(rows.length / SAMPLE_ROW_COUNT);
   const sampleRows = [];
@@ -18,6 +19,7 @@ export function describeColumns({ headers, rows }) {
     samples: sampleRows
       .map(({ cells }) => cells[index]?.trim() ?? '')
       .filter(cell => !isMissingValue(cell)),
+    isRunningTotal: isRunningTotalColumn({ headers, rows }, index),
   }));
 }
 
@@ -81,7 +83,7 @@ export function countNamedRoles(headers) {
 function findColumn(columns, rule) {
   const { headers, exclude, isValidCell = Boolean, isTellingCell } = rule;
   const candidates = columns.filter(
-    column => !exclude?.test(column.normalizedHeader),
+    column => !exclude?.test(column.normalizedHeader) && !column.isRunningTotal,
   );
   const namedColumns = headers.flatMap(pattern =>
     candidates.filter(column => pattern.test(column.normalizedHeader)),

@@ -19,8 +19,16 @@ const KWH_PER_UNIT = new Map([
 ]);
 const TIME_UNIT = /^(?:s|sec|min|mins|minutes?|minuten|h|std)\.?$/;
 const FREE_OF_CHARGE = /^(?:free|gratis|kostenlos|frei|umsonst)$/i;
+
+/** A spreadsheet's accounting format writes 0 as a dash beside the currency sign. */
+const ACCOUNTING_ZERO = /^(?:[€£$]\s*-|-\s*[€£$])$/;
+
 const TOTALS_LABEL =
   /^(?:(?:grand |sub)?totals?|sum|(?:zwischen|gesamt)?summe|gesamt|insgesamt|average|durchschnitt)\b/i;
+
+/** The totals labels that are never the name of a location. */
+const TOTALS_LOCATION =
+  /^(?:(?:grand |monthly |sub)total|(?:zwischen|gesamt|monats)?summe|gesamt)\b/i;
 
 /** Removes the binary error of a difference or a product. */
 export const COMPUTED_FRACTION_DIGITS = 6;
@@ -68,10 +76,14 @@ function resolveDate(reading, orderBySeparator) {
     : reading?.date;
 }
 
-function findLayoutProblem({ cells }, date, { columns, columnCount }) {
+function findLayoutProblem(row, date, { columns, columnCount }) {
+  const { cells } = row;
   // An unquoted delimiter, such as a decimal comma, moves the later cells into the wrong columns.
   if (cells.length > columnCount && cells.slice(columnCount).join('').trim()) {
     return SKIP_REASONS.extraCells;
+  }
+  if (TOTALS_LOCATION.test(getCell(row, columns.location))) {
+    return SKIP_REASONS.totalsRow;
   }
   // "Total" is also a charging network, so it is no label in a dated row's location or note.
   const firstIndex = cells.findIndex(cell => cell.trim() !== '');
@@ -178,7 +190,7 @@ function readCost(entry, kwh, { columns, separatorByRole, answers }) {
   const { price } = entry;
   if (price?.role !== 'cost') {
     const cell = getCell(entry.row, columns.cost);
-    if (FREE_OF_CHARGE.test(cell)) {
+    if (FREE_OF_CHARGE.test(cell) || ACCOUNTING_ZERO.test(cell)) {
       return { cost: 0 };
     }
     if (!isMissingValue(cell)) {

@@ -10,6 +10,8 @@ export const SKIP_REASONS = {
     'This column holds liters or gallons, which cannot be imported as kWh.',
   meterColumn:
     'This column holds meter readings. Also choose the column for "Meter at start", so that the difference is imported.',
+  splitEnergy:
+    'The energy is split over several columns, such as peak and off-peak. Add a column named "Total kWh" in your spreadsheet, or choose the one part to import.',
   extraCells: 'More cells than the header has',
   totalsRow: 'A total, not a session',
   noDate: 'No date',

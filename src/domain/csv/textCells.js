@@ -1,14 +1,16 @@
 import { limitText } from '../transfer/limitText';
 import { unescapeFormula } from './formulaEscape';
 
-/** In order of precedence: "Level 1 AC" is L1, and "CCS Type 2" is DCFC. */
+/** In order of precedence: "Level 1 AC" is L1, "CCS Type 2" is DCFC, and "Fast (7 kW)" is L2. */
 const TYPE_PATTERNS = [
   ['L1', /\b(l|level) ?1\b|schuko|steckdose|granny|trickle|3.pin|\b120 ?v/i],
   ['L2', /\b(l|level) ?2\b|\bac\b/i],
   [
     'DCFC',
-    /\b(dc|dcfc|hpc|ccs\d?|(l|level) ?3)\b|fast|rapid|supercharg|chademo|combo|schnell|gleichstrom/i,
+    /\b(dc|dcfc|hpc|ccs\d?|(l|level) ?3)\b|supercharg|chademo|combo|gleichstrom/i,
   ],
+  ['L2', /(^|[^\d.,])([3-9]|1\d|2[0-2])([.,]\d+)? ?kw\b/i],
+  ['DCFC', /fast|rapid|schnell/i],
   ['L2', /\btype? ?[12]\b|j1772|wallbox|wechselstrom|destination/i],
 ];
 

@@ -62,6 +62,12 @@ test('an import stores the sessions with the current savings basis', async () =>
   ]);
 });
 
+test('the preview says how a column named "Price" is read', async () => {
+  await chooseCsvFile('Date,kWh,Price\n2026-03-01,30,1.85');
+
+  expect(screen.getByText(/"Price" is read as the total/)).toBeOnTheScreen();
+});
+
 test('an import ends in the charging log', async () => {
   await chooseCsvFile(COMPLETE_CSV);
 
