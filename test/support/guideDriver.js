@@ -3,7 +3,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { findChapter } from '../../src/content/guide';
 import { getQuizQuestions } from '../../src/content/quizzes';
-import { launchApp, openTab, press, waitUntilSettled } from './appDriver';
+import {
+  advanceTime,
+  launchApp,
+  openTab,
+  press,
+  waitUntilSettled,
+} from './appDriver';
 
 /** This chapter has 7 sections. At the default section height, its largest offset is 6,600. */
 const CHAPTER = findChapter('charging-basics');
@@ -11,6 +17,7 @@ export const QUESTIONS = getQuizQuestions('charging-basics');
 
 const VIEWPORT_HEIGHT = 800;
 const ENDING_HEIGHT = 400;
+const QUESTION_READING_TIME_MS = 500;
 
 let contentHeight;
 
@@ -90,8 +97,9 @@ export async function pressTextTwice(text) {
   await waitUntilSettled();
 }
 
-export function answerQuestion({ options, correctIndex }, isCorrect) {
-  return pressText(
+export async function answerQuestion({ options, correctIndex }, isCorrect) {
+  await advanceTime(QUESTION_READING_TIME_MS);
+  await pressText(
     options[(correctIndex + (isCorrect ? 0 : 1)) % options.length],
   );
 }

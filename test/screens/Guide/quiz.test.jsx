@@ -45,6 +45,16 @@ test('an answer cannot be changed', async () => {
   expect(screen.queryByText('Next question')).toBeNull();
 });
 
+test('a tap right after "Next question" chooses no answer', async () => {
+  await launchQuiz();
+  await answerQuestion(QUESTIONS[0], true);
+
+  await pressText('Next question');
+  await pressText(QUESTIONS[1].options[3]);
+
+  expect(screen.queryByText(QUESTIONS[1].explanation)).toBeNull();
+});
+
 test('the quiz continues after reading the section again', async () => {
   await launchQuiz();
   await answerQuestion(QUESTIONS[0], true);

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,9 @@ import { AnswerOption } from './AnswerOption';
 import { Explanation } from './Explanation';
 
 const OPTION_LETTERS = 'ABCD';
+
+/** The options start disabled, so that a double tap on the previous button chooses no answer. */
+const ANSWER_DELAY_MS = 350;
 
 /** One question. Its feedback appears when `chosenIndex` is set, above the `nextAction` button. */
 export function QuestionView({
@@ -24,9 +27,15 @@ export function QuestionView({
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef(null);
+  const [hasDelayElapsed, setHasDelayElapsed] = useState(false);
   const isAnswered = chosenIndex !== undefined;
   const getVerdict = index =>
     index === correctIndex ? 'Correct' : 'Not quite';
+
+  useEffect(() => {
+    const timer = setTimeout(() => setHasDelayElapsed(true), ANSWER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   function getMark(index) {
     if (isAnswered && index === correctIndex) {
@@ -67,7 +76,7 @@ export function QuestionView({
             letter={OPTION_LETTERS[index]}
             text={text}
             mark={getMark(index)}
-            isDisabled={isAnswered}
+            isDisabled={isAnswered || !hasDelayElapsed}
             onPress={() => chooseOption(index)}
           />
         ))}
