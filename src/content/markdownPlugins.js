@@ -1,8 +1,10 @@
-/** The markdown-it plugins that give a section body its callouts and its glossary links. */
+/** The markdown-it plugins for a section body: callouts, glossary links and no-break spaces. */
 import { createTermMatcher } from '../domain/termMatcher';
 import { GLOSSARY_TERMS } from './glossary';
 
 const CALLOUT_LABEL_PATTERN = /^\*\*(Tip|Example|Warning):\*\* /;
+
+const SPACE_BEFORE_UNIT_PATTERN = /(\d) (?=(?:mi|km|mph|kWh?)\b)/g;
 
 /** The token types whose text gets no glossary links. */
 const UNLINKED_BLOCK_TYPES = ['heading_open', 'th_open'];
@@ -71,5 +73,20 @@ export function linkGlossaryTerms(parser) {
         token.children = linkInlineTokens(token.children);
       }
     });
+  });
+}
+
+/**
+ * Keeps a number on the same line as its unit symbol. It runs after linkGlossaryTerms, because a
+ * term such as "kWh/100 km" matches only an ordinary space.
+ */
+export function joinNumbersToUnits(parser) {
+  parser.core.ruler.push('no_break_units', ({ tokens }) => {
+    for (const token of tokens.flatMap(({ children }) => children ?? [])) {
+      token.content = token.content.replace(
+        SPACE_BEFORE_UNIT_PATTERN,
+        '$1\u00a0',
+      );
+    }
   });
 }

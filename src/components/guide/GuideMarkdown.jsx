@@ -1,6 +1,7 @@
 import Markdown, { MarkdownIt } from 'react-native-markdown-display';
 import {
   extractCalloutLabels,
+  joinNumbersToUnits,
   linkGlossaryTerms,
 } from '../../content/markdownPlugins';
 import { LinkHandlersContext } from './markdown/MarkdownLink';
@@ -10,7 +11,8 @@ import { MARKDOWN_RULES } from './markdown/markdownRules';
 const PARSER = MarkdownIt('zero')
   .enable(['heading', 'list', 'blockquote', 'table', 'emphasis', 'link'])
   .use(extractCalloutLabels)
-  .use(linkGlossaryTerms);
+  .use(linkGlossaryTerms)
+  .use(joinNumbersToUnits);
 
 /** A section body at the reading text size. The text is parsed again only when `body` changes. */
 export function GuideMarkdown({ body, onOpenTerm, onOpenSection }) {

@@ -102,6 +102,16 @@ describe('blocks', () => {
     expect(screen.getByText('Keep clear.')).toBeOnTheScreen();
   });
 
+  test('a number is joined to its unit symbol by a no-break space', async () => {
+    await renderMarkdown('Drive 4 mi (6 km) in 5 minutes.');
+
+    expect(
+      screen.getByText('Drive 4\u00a0mi (6\u00a0km) in 5 minutes.', {
+        normalizer: text => text,
+      }),
+    ).toBeOnTheScreen();
+  });
+
   test('an ordered list is numbered', async () => {
     await renderMarkdown('1. Park\n2. Pay');
 
