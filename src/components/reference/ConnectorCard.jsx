@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { SPACING } from '../../config/layout';
 import { Badge } from '../common/Badge';
 import { Card } from '../common/Card';
@@ -7,12 +7,18 @@ import { ConnectorFace } from './ConnectorFace';
 
 const CURRENT_LABELS = { AC: 'AC only', DC: 'DC only', both: 'AC and DC' };
 
+/** Fits the longest word of a name. With less room, the titles move below the drawing. */
+const MIN_TITLES_WIDTH = 100;
+
 export function ConnectorCard({ connector }) {
+  const { fontScale } = useWindowDimensions();
   return (
     <Card>
       <View style={styles.header}>
         <ConnectorFace connector={connector} size={120} />
-        <View style={styles.titles}>
+        <View
+          style={[styles.titles, { flexBasis: MIN_TITLES_WIDTH * fontScale }]}
+        >
           <Typography role="heading" variant="heading">
             {connector.name}
           </Typography>
@@ -45,7 +51,12 @@ function Fact({ label, text }) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  titles: { flex: 1, alignItems: 'flex-start', gap: 6 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
+  titles: { flexGrow: 1, alignItems: 'flex-start', gap: 6 },
   fact: { gap: 2 },
 });

@@ -1,21 +1,14 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { FilterChips } from '../../components/common/Chip';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { ConnectorCard } from '../../components/reference/ConnectorCard';
 import { ConnectorPicker } from '../../components/reference/ConnectorPicker';
 import { PinLegend } from '../../components/reference/PinLegend';
+import { RegionFilter } from '../../components/reference/RegionFilter';
 import { SectionLinkRow } from '../../components/reference/SectionLinkRow';
-import { SPACING } from '../../config/layout';
-import { CONNECTORS, CONNECTOR_REGIONS } from '../../content/connectors';
+import { CONNECTORS } from '../../content/connectors';
 import { findSection } from '../../content/guide';
-
-const REGION_OPTIONS = [
-  { value: null, label: 'All regions' },
-  ...CONNECTOR_REGIONS.map(region => ({ value: region, label: region })),
-];
 
 export function ConnectorsScreen({ route }) {
   const [region, setRegion] = useState(null);
@@ -37,19 +30,7 @@ export function ConnectorsScreen({ route }) {
   return (
     <Screen title="Connectors">
       <ScrollBody>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.regions}
-          contentContainerStyle={styles.regionsContent}
-        >
-          <FilterChips
-            label="Region"
-            options={REGION_OPTIONS}
-            value={region}
-            onChange={changeRegion}
-          />
-        </ScrollView>
+        <RegionFilter region={region} onChange={changeRegion} />
         <ConnectorPicker
           connectors={regionalConnectors}
           selectedId={selectedId}
@@ -66,8 +47,3 @@ export function ConnectorsScreen({ route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  regions: { marginHorizontal: -SPACING.screen, marginVertical: -SPACING.xs },
-  regionsContent: { paddingHorizontal: SPACING.screen },
-});
