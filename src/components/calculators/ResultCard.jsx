@@ -8,6 +8,9 @@ import { BrandSurface } from '../layout/BrandSurface';
 /** The bar shares a small screen with the keyboard and an input, so it scales less than other text. */
 const MAX_BAR_FONT_SCALE = 1.4;
 
+/** A longer figure in the largest type would wrap between its digits on a narrow phone. */
+const MAX_LARGE_FIGURE_LENGTH = 12;
+
 const STATUS_PROPS = {
   accessible: true,
   role: 'status',
@@ -23,6 +26,8 @@ const NOTE_STYLES = {
 /** The full result: a `headline` of `{ label, value }` above `children`. */
 export function ResultCard({ headline, hasResult, children }) {
   const { height, recordHeight } = useRetainedHeight(hasResult);
+  const figureVariant =
+    headline.value.length > MAX_LARGE_FIGURE_LENGTH ? 'title' : 'result';
   return (
     <ResultSurface
       onLayout={recordHeight}
@@ -32,7 +37,10 @@ export function ResultCard({ headline, hasResult, children }) {
         <Typography variant="caption" color="onHeaderVariant">
           {headline.label}
         </Typography>
-        <Typography variant={hasResult ? 'result' : 'heading'} color="onHeader">
+        <Typography
+          variant={hasResult ? figureVariant : 'heading'}
+          color="onHeader"
+        >
           {headline.value}
         </Typography>
       </View>

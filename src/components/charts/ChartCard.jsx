@@ -13,14 +13,20 @@ export function ChartCard({ title, legend = [], children }) {
         <Typography role="heading" variant="strong" style={styles.title}>
           {title}
         </Typography>
-        {legend.map(({ label, color }) => (
-          <View key={label} style={styles.legendEntry}>
-            <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
-            <Typography variant="caption" color="onSurfaceVariant">
-              {label}
-            </Typography>
+        {legend.length > 0 && (
+          <View style={styles.legend}>
+            {legend.map(({ label, color }) => (
+              <View key={label} style={styles.legendEntry}>
+                <View
+                  style={[styles.swatch, { backgroundColor: colors[color] }]}
+                />
+                <Typography variant="caption" color="onSurfaceVariant">
+                  {label}
+                </Typography>
+              </View>
+            ))}
           </View>
-        ))}
+        )}
       </View>
       {children}
     </Card>
@@ -36,6 +42,12 @@ const styles = StyleSheet.create({
     rowGap: SPACING.xs,
   },
   title: { flexGrow: 1, flexShrink: 1 },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.md,
+    maxWidth: '100%',
+  },
   legendEntry: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   swatch: { width: 10, height: 10, borderRadius: RADII.pill },
 });
