@@ -1,10 +1,18 @@
 import { useCallback, useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  View,
+  useWindowDimensions,
+} from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { RADII, SPACING } from '../../config/layout';
 import { ConfirmContext } from '../../hooks/useConfirm';
 import { Button } from '../common/Button';
 import { Typography } from '../common/Typography';
+
+const MAX_DIALOG_WIDTH = 420;
 
 export function ConfirmProvider({ children }) {
   const [request, setRequest] = useState(null);
@@ -42,10 +50,21 @@ function ConfirmDialog({ request, onAnswer }) {
     cancelLabel = 'Cancel',
     isDestructive,
   } = request;
+  // On iOS, Paper puts a Dialog's maxWidth and maxHeight on an inner view, so they do not limit it.
+  const { width, height } = useWindowDimensions();
+  const dialogSize = { width: Math.min(width * 0.88, MAX_DIALOG_WIDTH) };
+  const bodySize = { maxHeight: height * 0.8 };
   return (
     <Portal>
-      <Dialog visible onDismiss={() => onAnswer(false)} style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.content}>
+      <Dialog
+        visible
+        onDismiss={() => onAnswer(false)}
+        style={[styles.dialog, dialogSize]}
+      >
+        <ScrollView
+          style={[styles.body, bodySize]}
+          contentContainerStyle={styles.content}
+        >
           <Typography role="heading" variant="subtitle">
             {title}
           </Typography>
@@ -70,13 +89,9 @@ function ConfirmDialog({ request, onAnswer }) {
 
 const styles = StyleSheet.create({
   app: { flex: 1 },
-  dialog: {
-    width: '88%',
-    maxWidth: 420,
-    maxHeight: '90%',
-    alignSelf: 'center',
-    borderRadius: RADII.sheet,
-  },
+  dialog: { alignSelf: 'center', borderRadius: RADII.sheet },
+  // Yoga would stretch the dialog to bodySize for the default flexGrow of 1.
+  body: { flexGrow: 0 },
   content: { gap: SPACING.sm, padding: SPACING.xl, paddingTop: 0 },
   actions: { gap: SPACING.sm, marginTop: SPACING.md },
 });
