@@ -56,6 +56,7 @@ const hasEnergyUnit = cell => /^[km]?wh$/.test(getUnit(cell));
 
 export const isMeterReadingHeader = header => METER_READING.test(header);
 export const isEnergyPartHeader = header => ENERGY_PART.test(header);
+export const isEnergyUnitHeader = header => ENERGY_UNIT.test(header);
 export const isTotalHeader = header => ANY_TOTAL.test(header);
 export const isBarePriceHeader = header =>
   PRICE.test(header) && !TOTAL.test(header);

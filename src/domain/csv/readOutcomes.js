@@ -30,6 +30,10 @@ const TOTALS_LABEL =
 const TOTALS_LOCATION =
   /^(?:(?:grand |monthly |sub)total|(?:zwischen|gesamt|monats)?summe|gesamt)\b/i;
 
+/** "Total March" or "Total 2026", unlike the name of a station of the Total network. */
+const PERIOD_TOTAL_LOCATION =
+  /^totals?\W+(?:for )?(?:20\d\d|jan(?:uary?)?|feb(?:ruary?)?|mar(?:ch)?|apr(?:il)?|ma[iy]|jun[ei]?|jul[iy]?|aug(?:ust)?|sep(?:t|tember)?|o[ck]t(?:ober)?|nov(?:ember)?|de[cz](?:ember)?)\W*\d*$/i;
+
 /** Removes the binary error of a difference or a product. */
 export const COMPUTED_FRACTION_DIGITS = 6;
 
@@ -82,7 +86,8 @@ function findLayoutProblem(row, date, { columns, columnCount }) {
   if (cells.length > columnCount && cells.slice(columnCount).join('').trim()) {
     return SKIP_REASONS.extraCells;
   }
-  if (TOTALS_LOCATION.test(getCell(row, columns.location))) {
+  const location = getCell(row, columns.location);
+  if (TOTALS_LOCATION.test(location) || PERIOD_TOTAL_LOCATION.test(location)) {
     return SKIP_REASONS.totalsRow;
   }
   // "Total" is also a charging network, so it is no label in a dated row's location or note.

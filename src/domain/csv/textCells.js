@@ -22,6 +22,10 @@ const ELECTRIC_FUEL_CODES = ['19', '24'];
 
 /** Returns a key of CHARGE_TYPES, or null. */
 export function parseChargeType(cell) {
+  // "Fast" alone is AC in the UK and DC elsewhere.
+  if (cell.toLowerCase() === 'fast') {
+    return null;
+  }
   return TYPE_PATTERNS.find(([, pattern]) => pattern.test(cell))?.[0] ?? null;
 }
 

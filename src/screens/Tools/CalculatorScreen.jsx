@@ -9,12 +9,14 @@ import { Screen } from '../../components/layout/Screen';
 import { findCalculator } from '../../content/calculators';
 import { findSection } from '../../content/guide';
 import { useCalculatorForm } from '../../hooks/useCalculatorForm';
+import { useOpenSection } from '../../hooks/useOpenSection';
 import { CALCULATOR_BY_ID } from './calculators';
 
-export function CalculatorScreen({ route, navigation }) {
+export function CalculatorScreen({ route }) {
   const { calculatorId } = route.params;
   const { title, sectionId } = findCalculator(calculatorId);
-  const { chapterId, heading } = findSection(sectionId);
+  const { heading } = findSection(sectionId);
+  const openSection = useOpenSection();
   const calculator = CALCULATOR_BY_ID[calculatorId];
   const form = useCalculatorForm(calculator.createRows);
   const hasVehicleFields = form.fields.some(
@@ -28,7 +30,7 @@ export function CalculatorScreen({ route, navigation }) {
           icon="book-open-page-variant"
           overline="In the guide"
           title={heading}
-          onPress={() => navigation.push('Reader', { chapterId, sectionId })}
+          onPress={() => openSection(sectionId)}
         />
       </RowGroup>
       <Button

@@ -77,3 +77,39 @@ test('the cost of one tariff period is not taken as the whole cost', () => {
 
   expect(listValues(result, 'cost')).toEqual([null]);
 });
+
+test('"Fast" alone leaves the type to the user', () => {
+  const { sessions } = parseChargeSessionCsv(
+    'Date,kWh,Type\n2026-03-02,20,Fast',
+  );
+
+  expect(sessions).toMatchObject([{ type: null }]);
+});
+
+test.each([
+  ['Total March', 0],
+  ['Total 2026', 0],
+  ['Total Marseille', 1],
+])('a dated row at "%s" gives %d sessions', (location, sessionCount) => {
+  const { sessions } = parseChargeSessionCsv(
+    `Date,Location,kWh\n2026-03-31,${location},20`,
+  );
+
+  expect(sessions).toHaveLength(sessionCount);
+});
+
+test.each([
+  [[20, 45, 61, 90], 0],
+  [[20, 45, 31, 50], 4],
+])(
+  'a lone "Total kWh" column of %j gives %d sessions',
+  (values, sessionCount) => {
+    const rows = values.map((kwh, index) => `2026-03-1${index},${kwh}`);
+
+    const { sessions } = parseChargeSessionCsv(
+      ['Date,Total kWh', ...rows].join('\n'),
+    );
+
+    expect(sessions).toHaveLength(sessionCount);
+  },
+);
