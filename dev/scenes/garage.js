@@ -1,13 +1,9 @@
 const { fillFields, openTab, press } = require('../browser');
+const { METRIC_SETTINGS } = require('../demoSettings');
 
 const OVERSIZED = { isOversized: true };
 const METRIC = {
-  settings: {
-    distanceUnit: 'km',
-    volumeUnit: 'L',
-    temperatureUnit: 'C',
-    currency: 'CHF',
-  },
+  settings: METRIC_SETTINGS,
 };
 
 async function stayOnHome() {}

@@ -18,7 +18,10 @@ const SCENES = fs
 /** Opens `scene` in a new page, and waits for its fonts and images. Returns what openPreview returns. */
 async function openScene(browser, url, scene, pageOptions) {
   const demoOptions = scene.isEmpty ? undefined : (scene.demoOptions ?? {});
-  const preview = await openPreview(browser, url, { ...pageOptions, demoOptions });
+  const preview = await openPreview(browser, url, {
+    ...pageOptions,
+    demoOptions,
+  });
   await scene.open(preview.page);
   await preview.page.evaluate(() => document.fonts.ready);
   await preview.page.waitForTimeout(SETTLE_TIME_MS);

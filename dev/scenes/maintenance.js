@@ -1,8 +1,9 @@
 const { fillFields, press } = require('../browser');
+const { METRIC_SETTINGS } = require('../demoSettings');
 
 const OVERSIZED_METRIC = {
   isOversized: true,
-  settings: { distanceUnit: 'km', currency: 'CHF' },
+  settings: METRIC_SETTINGS,
 };
 const NO_HISTORY = { hasServiceHistory: false };
 

@@ -1,12 +1,8 @@
 const { fillFields, openTab, press } = require('../browser');
+const { METRIC_SETTINGS } = require('../demoSettings');
 
 const METRIC = {
-  settings: {
-    distanceUnit: 'km',
-    volumeUnit: 'L',
-    temperatureUnit: 'C',
-    currency: 'CHF',
-  },
+  settings: METRIC_SETTINGS,
 };
 
 const GAS_CAR_COMPARISON = {

@@ -1,5 +1,6 @@
 const fs = require('node:fs');
 const { chooseFile, openTab, press } = require('../browser');
+const { METRIC_SETTINGS } = require('../demoSettings');
 
 const BACKUP = fs.readFileSync(
   require.resolve('../../test/fixtures/backup-version-1.json'),
@@ -66,12 +67,7 @@ module.exports = [
   {
     name: 'transfer-import-review',
     demoOptions: {
-      settings: {
-        distanceUnit: 'km',
-        volumeUnit: 'L',
-        temperatureUnit: 'C',
-        currency: 'CHF',
-      },
+      settings: METRIC_SETTINGS,
     },
     open: page => openImport(page, HISTORY_CSV),
   },

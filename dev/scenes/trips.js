@@ -1,6 +1,5 @@
 const { fillFields, openTab, press } = require('../browser');
-
-const METRIC_SETTINGS = { distanceUnit: 'km', temperatureUnit: 'C' };
+const { METRIC_SETTINGS } = require('../demoSettings');
 
 async function openTripLog(page) {
   await openTab(page, 'Garage');

@@ -1,7 +1,6 @@
 /** A weight is selected by PostScript family name, which both platforms resolve without fontWeight. */
 export const FONTS = {
   regular: 'Figtree-Regular',
-  italic: 'Figtree-Italic',
   semiBold: 'Figtree-SemiBold',
   bold: 'Figtree-Bold',
   extraBold: 'Figtree-ExtraBold',

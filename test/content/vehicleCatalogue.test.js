@@ -4,7 +4,7 @@ import {
   searchCatalogue,
   toVehicleFields,
 } from '../../src/content/vehicleCatalogue';
-import { vehicleSchema } from '../../src/domain/schemas/vehicleSchema';
+import { vehicleFormSchema } from '../../src/domain/schemas/garageSchemas';
 
 describe('searchCatalogue', () => {
   test.each([
@@ -46,7 +46,7 @@ test('the rated range is converted to kilometers', () => {
 });
 
 test('every catalogue car passes the vehicle form', () => {
-  const schema = vehicleSchema.pick([
+  const schema = vehicleFormSchema.pick([
     'make',
     'model',
     'year',

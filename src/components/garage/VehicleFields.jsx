@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { parseInputValue } from '../../domain/schemas/formValues';
-import { vehicleSchema } from '../../domain/schemas/vehicleSchema';
+import { vehicleFormSchema } from '../../domain/schemas/garageSchemas';
 import { isPlausibleEfficiency } from '../../domain/tripTotals';
 import { formatConsumption, getUnitLabels } from '../../domain/units';
 import { useSettings } from '../../hooks/useSettings';
@@ -26,7 +26,7 @@ export function VehicleFields({ isNew, catalogueTexts }) {
     'usableBatteryKwh',
     'ratedRange',
     'efficiency',
-  ].map(name => parseInputValue(vehicleSchema, name, texts[name]));
+  ].map(name => parseInputValue(vehicleFormSchema, name, texts[name]));
 
   const nameSuggestion = useSuggestedInput(
     'name',

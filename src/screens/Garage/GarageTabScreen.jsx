@@ -1,3 +1,4 @@
+import { LogChargeRow } from '../../components/charging/LogChargeRow';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ListRow } from '../../components/common/ListRow';
@@ -40,17 +41,7 @@ export function GarageTabScreen({ navigation }) {
           />
           <SectionHeading>With your active car</SectionHeading>
           <RowGroup>
-            <ListRow
-              icon="lightning-bolt"
-              tone="success"
-              title="Log a charge"
-              subtitle="One number is enough"
-              onPress={() =>
-                navigation.navigate('ChargeSessionEdit', {
-                  vehicleId: activeVehicle.id,
-                })
-              }
-            />
+            <LogChargeRow vehicleId={activeVehicle.id} />
             <ListRow
               icon="cash"
               tone="warning"

@@ -1,6 +1,6 @@
 import { FormScreen } from '../../components/forms/FormScreen';
 import { NumberField } from '../../components/forms/NumberField';
-import { odometerSchema } from '../../domain/schemas/vehicleSchema';
+import { odometerSchema } from '../../domain/schemas/garageSchemas';
 import { useGarageActions } from '../../hooks/useGarageActions';
 import { useRecordForm } from '../../hooks/useRecordForm';
 import { useSettings } from '../../hooks/useSettings';

@@ -6,7 +6,7 @@ import { FormScreen } from '../../components/forms/FormScreen';
 import { UnitChoices } from '../../components/garage/UnitChoices';
 import { VehicleFields } from '../../components/garage/VehicleFields';
 import { toInputValues } from '../../domain/schemas/formValues';
-import { vehicleSchema } from '../../domain/schemas/vehicleSchema';
+import { vehicleFormSchema } from '../../domain/schemas/garageSchemas';
 import { convertDistance } from '../../domain/units';
 import { useCataloguePicker } from '../../hooks/useCataloguePicker';
 import { useGarageActions } from '../../hooks/useGarageActions';
@@ -31,7 +31,7 @@ export function VehicleEditScreen({ navigation, route }) {
       params: { screen: 'Garage', pop: true },
     });
   const form = useRecordForm({
-    schema: vehicleSchema,
+    schema: vehicleFormSchema,
     initialValues: vehicle ?? NEW_VEHICLE,
     onSave: (values, changes) =>
       isNew ? createVehicle(values) : editVehicle(vehicle, changes),
@@ -39,7 +39,7 @@ export function VehicleEditScreen({ navigation, route }) {
   });
 
   function fillFromCatalogue(fields) {
-    const texts = toInputValues(vehicleSchema, fields);
+    const texts = toInputValues(vehicleFormSchema, fields);
     Object.keys(fields).forEach(name =>
       form.methods.setValue(name, texts[name], {
         shouldDirty: true,
@@ -50,7 +50,7 @@ export function VehicleEditScreen({ navigation, route }) {
   }
   const openCatalogue = useCataloguePicker(fillFromCatalogue);
   const catalogueTexts = catalogueVehicle
-    ? toInputValues(vehicleSchema, catalogueVehicle)
+    ? toInputValues(vehicleFormSchema, catalogueVehicle)
     : {};
 
   /** A typed range keeps its number, as the user may have meant the new unit. A catalogue range converts. */

@@ -6,7 +6,11 @@ import {
   openTab,
   press,
 } from '../../support/appDriver';
-import { VEHICLE_INPUT, openVehicleDetail } from '../../support/garageDriver';
+import {
+  VEHICLE_INPUT,
+  logCharge,
+  openVehicleDetail,
+} from '../../support/garageDriver';
 import { buildSession, buildVehicle } from '../../support/records';
 import { readStoredData } from '../../support/storedData';
 
@@ -180,4 +184,13 @@ test('the odometer can be lowered to correct a typo', async () => {
   expect(
     screen.getByText('2024 Hyundai Ioniq 5 · 25,000 mi'),
   ).toBeOnTheScreen();
+});
+
+test('the Garage shows the charge that was just logged', async () => {
+  await launchApp({ vehicles: [buildVehicle()] });
+  await openTab('Garage');
+
+  await logCharge({ Energy: '42' });
+
+  expect(screen.getByText('Last: 42 kWh on Jan 10, 2027')).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { boolean, object } from 'yup';
 import { MAX_NAME_LENGTH, NUMBER_LIMITS } from '../../config/limits';
 import { createNumberSchema, createTextSchema } from './fields';
 
-export const vehicleSchema = object({
+export const vehicleFormSchema = object({
   name: createTextSchema(MAX_NAME_LENGTH, 'Give your car a name'),
   make: createTextSchema(MAX_NAME_LENGTH, 'Enter the make'),
   model: createTextSchema(MAX_NAME_LENGTH, 'Enter the model'),
@@ -17,4 +17,4 @@ export const vehicleSchema = object({
   purchasePrice: createNumberSchema(NUMBER_LIMITS.price, { isOptional: true }),
 });
 
-export const odometerSchema = vehicleSchema.pick(['odometer']);
+export const odometerSchema = vehicleFormSchema.pick(['odometer']);
