@@ -21,7 +21,12 @@ export function useCommit({ isAutosave = false } = {}) {
       try {
         const unlockedAchievements = await dispatch(commitChange(...actions));
         unlockedAchievements.forEach(({ title, icon }) =>
-          showToast({ title: 'Achievement unlocked', message: title, icon }),
+          showToast({
+            title: 'Achievement unlocked',
+            message: title,
+            icon,
+            isDeferrable: true,
+          }),
         );
         return true;
       } catch (error) {

@@ -19,7 +19,7 @@ export function ToastProvider({ children }) {
     () => ({
       showToast(toast) {
         const id = nextIdRef.current++;
-        setToasts(queue => [...queue, { ...toast, id }]);
+        setToasts(queue => insertToast(queue, { ...toast, id }));
       },
       clearToasts: () => setToasts([]),
     }),
@@ -48,6 +48,15 @@ export function ToastProvider({ children }) {
       </View>
     </ToastContext>
   );
+}
+
+/** Appends `toast`, ahead of the deferrable toasts unless it is one. */
+function insertToast(queue, toast) {
+  const toasts = [...queue, toast];
+  return [
+    ...toasts.filter(({ isDeferrable }) => !isDeferrable),
+    ...toasts.filter(({ isDeferrable }) => isDeferrable),
+  ];
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
+  advanceTime,
   chooseOption,
   fillFields,
   launchApp,
@@ -171,4 +172,25 @@ test('a cancelled dialog is not an error', async () => {
   expect(
     screen.getByRole('button', { name: 'Choose a CSV file' }),
   ).toBeOnTheScreen();
+});
+
+describe('an import that unlocks two achievements', () => {
+  beforeEach(async () => {
+    const rows = Array.from(
+      { length: 10 },
+      (_, index) => `2026-03-1${index},30,6,AC`,
+    );
+    await chooseCsvFile(['Date,kWh,Cost,Type', ...rows].join('\n'));
+    await press('Import 10 sessions');
+  });
+
+  test('is confirmed at once', () => {
+    expect(screen.getByText('10 sessions imported')).toBeOnTheScreen();
+  });
+
+  test('shows the second achievement when the first toasts have gone', async () => {
+    await advanceTime(4000);
+
+    expect(screen.getByText('Creature of habit')).toBeOnTheScreen();
+  });
 });
