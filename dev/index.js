@@ -2,6 +2,7 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { AppRegistry } from 'react-native';
 import { App } from '../App';
 import { name as appName } from '../app.json';
+import { getCollectionKey } from '../src/services/storedFormat';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFiles } from './browserFiles';
 import { createDemoData } from './demoData';
@@ -25,6 +26,9 @@ function PreviewApp() {
     />
   );
 }
+
+/** The app reports the damage after a reload. */
+window.corruptCollection = name => storage.setItem(getCollectionKey(name), '{');
 
 /** Takes the options of createDemoData. The app shows the data after a reload. */
 window.loadDemoData = options =>

@@ -22,6 +22,14 @@ async function searchCatalogue(page, query) {
 const openChargingLog = page => press(page, 'Charging in');
 
 module.exports = [
+  {
+    name: 'home-damaged-data',
+    async open(page) {
+      await page.evaluate(() => window.corruptCollection('trips'));
+      await page.reload();
+      await page.getByText('Some data did not load').waitFor();
+    },
+  },
   { name: 'home-first-run', isEmpty: true, open: stayOnHome },
   { name: 'home', open: stayOnHome },
   { name: 'home-oversized', demoOptions: OVERSIZED, open: stayOnHome },

@@ -8,8 +8,8 @@ import { formatDate } from '../../utils/dates';
 import { formatKwh, formatMoney } from '../../utils/formatNumber';
 import { BarChart } from '../charts/BarChart';
 import { ChartCard } from '../charts/ChartCard';
-import { FilterChips } from '../common/Chip';
 import { FigureCard } from '../common/FigureCard';
+import { SegmentedControl } from '../common/SegmentedControl';
 import { Typography } from '../common/Typography';
 import { FieldRow } from '../forms/FieldRow';
 
@@ -37,7 +37,7 @@ export function ChargingOverview({ months, currency, type, onTypeChange }) {
 
   return (
     <View style={styles.overview}>
-      <FilterChips
+      <SegmentedControl
         label="Charge type"
         options={TYPE_FILTER_OPTIONS}
         value={type}
@@ -112,5 +112,5 @@ function TotalsCard({ label, totals, currency }) {
 }
 
 const styles = StyleSheet.create({
-  overview: { gap: SPACING.md, marginTop: -SPACING.sm },
+  overview: { gap: SPACING.md },
 });
