@@ -79,6 +79,11 @@ function openTab(page, title) {
   return press(page, `${title} tab`, 'tab');
 }
 
+async function openSettings(page) {
+  await openTab(page, 'More');
+  await press(page, 'Settings');
+}
+
 async function fillFields(page, textByLabel) {
   for (const [name, text] of Object.entries(textByLabel)) {
     const input = page.getByRole('textbox', { name, exact: true });
@@ -100,11 +105,25 @@ async function chooseFile(page, buttonName, { name, text }) {
   });
 }
 
+/** Presses the button that saves a file, and resolves to its `{ name, filePath }`. */
+async function downloadFile(page, buttonName) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    press(page, buttonName),
+  ]);
+  return {
+    name: download.suggestedFilename(),
+    filePath: await download.path(),
+  };
+}
+
 module.exports = {
   launchBrowser,
   openPreview,
   press,
   openTab,
+  openSettings,
   fillFields,
   chooseFile,
+  downloadFile,
 };

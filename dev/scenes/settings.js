@@ -1,9 +1,4 @@
-const { fillFields, openTab, press } = require('../browser');
-
-async function openSettings(page) {
-  await openTab(page, 'More');
-  await press(page, 'Settings');
-}
+const { fillFields, openSettings, press } = require('../browser');
 
 module.exports = [
   { name: 'settings', open: openSettings },

@@ -1,5 +1,5 @@
 const fs = require('node:fs');
-const { chooseFile, openTab, press } = require('../browser');
+const { chooseFile, openSettings, press } = require('../browser');
 const { METRIC_SETTINGS } = require('../demoSettings');
 
 const BACKUP = fs.readFileSync(
@@ -29,8 +29,7 @@ const OVERSIZED_CSV = `Date,Type,Odometer (km),Energy that the charger delivered
 2025-03-02,DC,3950000,9950.5,12345678.9,${'A very long place name '.repeat(5)}`;
 
 async function openBackup(page) {
-  await openTab(page, 'More');
-  await press(page, 'Settings');
+  await openSettings(page);
   await press(page, 'Backup and restore');
 }
 

@@ -1,23 +1,17 @@
 const fs = require('node:fs/promises');
-const { chooseFile, openTab, press } = require('../../dev/browser');
+const {
+  chooseFile,
+  downloadFile,
+  openSettings,
+  press,
+} = require('../../dev/browser');
 const { setUpBrowser } = require('./support/setUpBrowser');
 
 const { openApp } = setUpBrowser();
 
-async function openSettings(page) {
-  await openTab(page, 'More');
-  await press(page, 'Settings');
-}
-
-async function downloadFile(page, buttonName) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    press(page, buttonName),
-  ]);
-  return {
-    name: download.suggestedFilename(),
-    text: await fs.readFile(await download.path(), 'utf8'),
-  };
+async function downloadText(page, buttonName) {
+  const { name, filePath } = await downloadFile(page, buttonName);
+  return { name, text: await fs.readFile(filePath, 'utf8') };
 }
 
 test('an imported file is in the export after a reload', async () => {
@@ -37,7 +31,7 @@ test('an imported file is in the export after a reload', async () => {
   await openSettings(page);
   await press(page, 'Backup and restore');
 
-  const { text } = await downloadFile(page, 'Export charging sessions');
+  const { text } = await downloadText(page, 'Export charging sessions');
   expect(text).toContain('\r\n2025-03-14,12.1250,3.5,Level 2,Köln,');
 });
 
@@ -45,7 +39,7 @@ test('a downloaded backup restores everything on a fresh install', async () => {
   const oldPage = await openApp({ demoOptions: {} });
   await openSettings(oldPage);
   await press(oldPage, 'Backup and restore');
-  const backup = await downloadFile(oldPage, 'Save a backup');
+  const backup = await downloadText(oldPage, 'Save a backup');
 
   const page = await openApp();
   await openSettings(page);
@@ -61,7 +55,7 @@ test('a downloaded backup restores everything on a fresh install', async () => {
 
   const { data } = JSON.parse(backup.text);
   expect(
-    JSON.parse((await downloadFile(page, 'Save a backup')).text).data,
+    JSON.parse((await downloadText(page, 'Save a backup')).text).data,
   ).toEqual({
     ...data,
     settings: { ...data.settings, lastBackupAt: expect.any(String) },

@@ -4,7 +4,7 @@ import { SPACING } from '../../config/layout';
 import { shouldOfferMeasuredEfficiency } from '../../domain/tripTotals';
 import { useGarageActions } from '../../hooks/useGarageActions';
 import { useSettings } from '../../hooks/useSettings';
-import { useTripSummary } from '../../hooks/useTripSummary';
+import { useTripSummary } from '../../hooks/useTrips';
 import { Button } from '../common/Button';
 import { FilterChips } from '../common/Chip';
 import { Notice } from '../common/Notice';

@@ -20,7 +20,7 @@ import { formatDistance } from '../../domain/units';
 import { useChargeMonths } from '../../hooks/useChargeLog';
 import { useGarageActions } from '../../hooks/useGarageActions';
 import { useSettings } from '../../hooks/useSettings';
-import { useTripSummary } from '../../hooks/useTripSummary';
+import { useTripSummary } from '../../hooks/useTrips';
 import { useVehicle } from '../../hooks/useVehicle';
 import { formatDate } from '../../utils/dates';
 import { formatCount } from '../../utils/formatNumber';
